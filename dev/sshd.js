@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { userInfo } from 'node:os';
@@ -26,10 +27,27 @@ const WITH_OWN_SYSTEM_FOLDERS = [
   'sh',
 ];
 
+// sshd insists on giving each terminal to the group tty, which a user can't do
+// where /dev/pts doesn't. There, our own group goes by that name.
+const AS_GROUP_TTY = ['unshare', '--map-current-user', '--map-group=tty'];
+
+function confinement() {
+  if (process.getuid() === 0) {
+    return WITH_OWN_SYSTEM_FOLDERS;
+  }
+  const mounts = readFileSync('/proc/mounts', 'utf8');
+  const terminals = mounts.match(/ \/dev\/pts .*/g).at(-1);
+  return terminals.includes('gid=') ? [] : AS_GROUP_TTY;
+}
+
 function startConfined(command) {
-  const mayMount = spawnSync('unshare', ['--mount', 'true']).status === 0;
-  const confinement = mayMount ? WITH_OWN_SYSTEM_FOLDERS : [];
-  return startProgram([...DIES_WITH_US, ...confinement, ...command]);
+  const wanted = confinement();
+  const allowed = spawnSync('env', [...wanted, 'true']).status === 0;
+  return startProgram([
+    ...DIES_WITH_US,
+    ...(allowed ? wanted : []),
+    ...command,
+  ]);
 }
 
 // sshd refuses port 0, so borrow a number from the kernel.

@@ -1,0 +1,21 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../src/App.jsx';
+import { startRuntime } from '../../src/runtime.js';
+import usePreferencesStore from '../../src/stores/usePreferencesStore.js';
+import NotificationTray from './NotificationTray.jsx';
+import world from './world.js';
+import './phone.css';
+
+await startRuntime(world);
+
+// The app server answers for the service on this page's own origin.
+usePreferencesStore.setState(({ serviceAddress }) => ({
+  serviceAddress: serviceAddress || window.location.origin,
+}));
+
+createRoot(document.getElementById('phone')).render(
+  <>
+    <NotificationTray tray={world.notifications} />
+    <App world={world} />
+  </>,
+);

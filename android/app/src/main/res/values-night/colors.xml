@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0B1014</color>
+    <color name="primary">#92BFE3</color>
+</resources>

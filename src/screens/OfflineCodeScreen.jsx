@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import EmptyState from '../components/EmptyState.jsx';
+import OfflineCodeForm from '../components/offline/OfflineCodeForm.jsx';
+import ServerPickerSheet from '../components/offline/ServerPickerSheet.jsx';
+import Row from '../components/Row.jsx';
+import Screen from '../components/Screen.jsx';
+import Text from '../components/Text.jsx';
+import useOfflineServers from '../hooks/useOfflineServers.js';
+import useSessionStore from '../stores/useSessionStore.js';
+import { openSheet } from '../stores/useSheetStore.js';
+import untrusted from '../utils/untrusted.js';
+
+export default function OfflineCodeScreen({ route }) {
+  const hasSecret = useSessionStore(session => Boolean(session.offlineSecret));
+  const servers = useOfflineServers();
+  const [selectedId, setSelectedId] = useState(route.params?.serverId);
+  const server =
+    servers.length === 1
+      ? servers[0]
+      : servers.find(({ id }) => id === selectedId);
+
+  async function chooseServer() {
+    const props = { title: 'Which server?', servers, selectedId: server?.id };
+    setSelectedId((await openSheet(ServerPickerSheet, props)) ?? selectedId);
+  }
+
+  if (!hasSecret || servers.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="server-off"
+          title="No servers on this phone yet"
+          message="Offline codes work for servers that the app has seen while online. For any other, type an emergency key at its prompt."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Row
+        icon="server"
+        tone={server ? undefined : 'primary'}
+        title={server ? untrusted(server.name) : 'Choose the server'}
+        detail={server ? server.whereabouts : 'Each has its own responses.'}
+        label={
+          server ? `Server: ${untrusted(server.name)}` : 'Choose the server'
+        }
+        onPress={chooseServer}
+      />
+      <OfflineCodeForm server={server} />
+      <Text variant="detail">
+        Refused? A server that was cut off before you signed in here doesn’t
+        know this phone. The same prompt takes an emergency key.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { may } from '../../../common/permissions.js';
+import { ROLE_TERMS } from '../../data/groupTerms.js';
+import { openSheet } from '../../stores/useSheetStore.js';
+import Button from '../Button.jsx';
+import IconButton from '../IconButton.jsx';
+import Row from '../Row.jsx';
+import Section from '../Section.jsx';
+import SwipeRow from '../SwipeRow.jsx';
+import { revokeMember } from './groupActions.js';
+import InviteSheet from './InviteSheet.jsx';
+
+function MemberRow({ group, member }) {
+  const { email, role, status, self } = member;
+  const detail = [
+    ROLE_TERMS[role].label,
+    self && 'you',
+    status === 'invited' && 'invited, has not signed up yet',
+  ];
+  const lines = { title: email, detail: detail.filter(Boolean).join(' · ') };
+  if (self || !may(group.role, 'share')) {
+    return <Row {...lines} />;
+  }
+  const revoke = () => revokeMember(group, member);
+  return (
+    <SwipeRow label="Revoke" onSwipe={revoke}>
+      <Row
+        {...lines}
+        control={
+          <IconButton
+            icon="account-remove-outline"
+            tone="danger"
+            label={`Revoke ${email}`}
+            onPress={revoke}
+          />
+        }
+      />
+    </SwipeRow>
+  );
+}
+
+export default function MembersSection({ group, members }) {
+  const invite = () =>
+    openSheet(InviteSheet, {
+      title: `Invite to ${group.name}`,
+      groupId: group.id,
+    });
+  return (
+    <Section
+      icon="account-multiple-outline"
+      title="Members"
+      action={
+        may(group.role, 'share') && (
+          <Button kind="plain" icon="plus" title="Invite" onPress={invite} />
+        )
+      }
+    >
+      {members.map(member => (
+        <MemberRow key={member.id} group={group} member={member} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,110 @@
+import { format, isSameDay, isThisYear } from 'date-fns';
+import { StyleSheet, View } from 'react-native';
+import { optionsFrom } from '../../data/groupTerms.js';
+import { OUTCOMES } from '../../data/outcomes.js';
+import useFleet from '../../hooks/useFleet.js';
+import { openSheet } from '../../stores/useSheetStore.js';
+import untrusted from '../../utils/untrusted.js';
+import Button from '../Button.jsx';
+import pick from '../sheets/pick.jsx';
+import DateRangeSheet from './DateRangeSheet.jsx';
+import FilterChip from './FilterChip.jsx';
+
+const asOption = ({ id, name }) => ({ value: id, label: untrusted(name) });
+
+const day = time => format(time, isThisYear(time) ? 'd MMM' : 'd MMM yyyy');
+
+function rangeLabel({ from, to }) {
+  if (from && to) {
+    return isSameDay(from, to) ? day(from) : `${day(from)} – ${day(to)}`;
+  }
+  return from ? `From ${day(from)}` : to && `Until ${day(to)}`;
+}
+
+function OptionFilter({ name, allLabel, options, selected = null, onPick }) {
+  const option = options.find(({ value }) => value === selected);
+
+  async function ask() {
+    const all = { value: null, label: allLabel };
+    const value = await pick({
+      title: name,
+      options: [all, ...options],
+      selected,
+    });
+    if (value !== undefined) {
+      onPick(value);
+    }
+  }
+
+  return (
+    <FilterChip
+      name={name}
+      chosen={selected && (option?.label ?? 'Removed')}
+      onPress={ask}
+    />
+  );
+}
+
+/** `filters` holds only those that are set. */
+export default function LogFilters({ filters, onChange }) {
+  const { groups = [], servers = [] } = useFleet().data ?? {};
+  const { groupId, serverId, status, from, to } = filters;
+  const inGroup = servers.filter(
+    server => !groupId || server.groupId === groupId,
+  );
+
+  function change(changes) {
+    const entries = Object.entries({ ...filters, ...changes });
+    onChange(Object.fromEntries(entries.filter(([, value]) => value)));
+  }
+
+  async function askForDates() {
+    const range = await openSheet(DateRangeSheet, { title: 'Dates', from, to });
+    if (range) {
+      change(range);
+    }
+  }
+
+  return (
+    <View style={styles.chips}>
+      <OptionFilter
+        name="Group"
+        allLabel="All groups"
+        options={groups.map(asOption)}
+        selected={groupId}
+        onPick={id => change({ groupId: id, serverId: null })}
+      />
+      <OptionFilter
+        name="Server"
+        allLabel="All servers"
+        options={inGroup.map(asOption)}
+        selected={serverId}
+        onPick={id => change({ serverId: id })}
+      />
+      <OptionFilter
+        name="Outcome"
+        allLabel="All outcomes"
+        options={optionsFrom(OUTCOMES)}
+        selected={status}
+        onPick={value => change({ status: value })}
+      />
+      <FilterChip
+        name="Dates"
+        chosen={rangeLabel(filters)}
+        onPress={askForDates}
+      />
+      {Object.keys(filters).length > 0 && (
+        <Button
+          kind="plain"
+          title="Clear"
+          label="Clear filters"
+          onPress={() => onChange({})}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});

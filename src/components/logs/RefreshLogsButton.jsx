@@ -1,0 +1,15 @@
+import useSubmit from '../../hooks/useSubmit.js';
+import { reread } from '../../stores/freshness.js';
+import IconButton from '../IconButton.jsx';
+
+export default function RefreshLogsButton() {
+  const { submit, busy } = useSubmit(() => reread('logins'));
+  return (
+    <IconButton
+      icon="refresh"
+      label="Refresh logs"
+      disabled={busy}
+      onPress={submit}
+    />
+  );
+}

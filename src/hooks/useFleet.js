@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { flagsOf } from '../data/serverFlags.js';
+import { reread } from '../stores/freshness.js';
+import useClockStore from '../stores/useClockStore.js';
+import useGroupsStore from '../stores/useGroupsStore.js';
+import useServersStore from '../stores/useServersStore.js';
+
+const { compare } = new Intl.Collator(undefined, { numeric: true });
+
+const byName = (a, b) => compare(a.name, b.name);
+
+const refresh = () => reread('servers');
+
+/** Groups and flagged servers, each in the order of their names, as one remote. */
+export default function useFleet() {
+  const groups = useGroupsStore();
+  const servers = useServersStore();
+  const readAtMs = servers.loadedAt + useClockStore(clock => clock.offsetMs);
+
+  const data = useMemo(
+    () =>
+      groups.data &&
+      servers.data && {
+        groups: [...groups.data].sort(byName),
+        servers: servers.data
+          .map(server => ({ ...server, flags: flagsOf(server, readAtMs) }))
+          .sort(byName),
+      },
+    [groups.data, servers.data, readAtMs],
+  );
+  return { data, error: groups.error ?? servers.error, refresh };
+}

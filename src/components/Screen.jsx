@@ -1,0 +1,78 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useTheme } from '@react-navigation/native';
+import { useContext } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useSubmit from '../hooks/useSubmit.js';
+import { GUTTER } from '../theme/metrics.js';
+
+/** The frame of every screen. `footer` stays in view while the rest scrolls. */
+export default function Screen({
+  children,
+  footer,
+  floating,
+  onRefresh,
+  scroll = true,
+  headerless = false,
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const pull = useSubmit(() => onRefresh());
+  const safeArea = {
+    paddingTop: headerless ? insets.top : 0,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View
+      style={[styles.fill, { backgroundColor: colors.background }, safeArea]}
+    >
+      <View style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              floating && styles.clearOfFloating,
+            ]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={pull.busy}
+                  onRefresh={pull.submit}
+                  tintColor={colors.muted}
+                />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {floating && <View style={styles.floating}>{floating}</View>}
+      </View>
+      {footer && (
+        <View style={[styles.footer, { borderColor: colors.border }]}>
+          {footer}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: 16, padding: GUTTER, paddingTop: 8 },
+  clearOfFloating: { paddingBottom: 96 },
+  floating: { position: 'absolute', right: GUTTER, bottom: GUTTER },
+  footer: {
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { METHOD_LABELS } from '../../data/outcomes.js';
+import { clockTime, dateAndTime } from '../../utils/times.js';
+import untrusted from '../../utils/untrusted.js';
+import Fact from '../Fact.jsx';
+import NewAddressBadge from './NewAddressBadge.jsx';
+
+export default function LoginFacts({ login }) {
+  const { ownerEmail, method, decidedDeviceModel, sessions } = login;
+  const showTime = login.status === 'pending' ? clockTime : dateAndTime;
+  return (
+    <View>
+      <Fact label="Source IP" value={untrusted(login.sourceIp)} mono>
+        {login.newAddress && <NewAddressBadge />}
+      </Fact>
+      <Fact label="Unix user" value={untrusted(login.unixUser)} mono />
+      <Fact label="Server" value={untrusted(login.serverName)} mono />
+      <Fact label="Group" value={untrusted(login.groupName)} />
+      {ownerEmail && <Fact label="Shared by" value={ownerEmail} />}
+      <Fact label="Session type" value={login.sessionType} />
+      {sessions > 1 && <Fact label="Sessions" value={sessions} />}
+      <Fact label="Time" value={showTime(login.createdAt)} />
+      {login.status !== 'pending' && (
+        <Fact label="Reference" value={login.reference} mono />
+      )}
+      {method && <Fact label="Method" value={METHOD_LABELS[method]} />}
+      {decidedDeviceModel && (
+        <Fact label="Device" value={untrusted(decidedDeviceModel)} />
+      )}
+    </View>
+  );
+}

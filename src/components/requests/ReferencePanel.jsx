@@ -1,0 +1,40 @@
+import { useTheme } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { REQUEST_LIFETIME_SEC } from '../../../common/limits.js';
+import { RADIUS } from '../../theme/metrics.js';
+import CountdownRing from '../CountdownRing.jsx';
+import Text from '../Text.jsx';
+
+/** What the admin compares with the terminal, and the time left to do it. */
+export default function ReferencePanel({ request }) {
+  const { colors } = useTheme();
+  const spelledOut = [...request.reference].join(' ');
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+      <View style={styles.lines}>
+        <Text variant="detail">Reference</Text>
+        <Text variant="code" accessibilityHint={spelledOut} style={styles.code}>
+          {request.reference}
+        </Text>
+        <Text variant="detail">Your terminal shows the same.</Text>
+      </View>
+      <CountdownRing
+        expiresAt={request.expiresAt}
+        durationSec={REQUEST_LIFETIME_SEC}
+        size={72}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 16,
+    borderRadius: RADIUS.large,
+  },
+  lines: { flex: 1 },
+  code: { letterSpacing: 4 },
+});

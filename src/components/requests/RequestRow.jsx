@@ -1,0 +1,41 @@
+import { REQUEST_LIFETIME_SEC } from '../../../common/limits.js';
+import useArmed from '../../hooks/useArmed.js';
+import { loginName } from '../../utils/loginText.js';
+import { clockTime } from '../../utils/times.js';
+import untrusted from '../../utils/untrusted.js';
+import CountdownRing from '../CountdownRing.jsx';
+import Row from '../Row.jsx';
+import Text from '../Text.jsx';
+import RequestBadges from './RequestBadges.jsx';
+
+export default function RequestRow({ request, onPress }) {
+  const armed = useArmed();
+  const { createdAt, groupName, ownerEmail } = request;
+  const context = [clockTime(createdAt), untrusted(groupName), ownerEmail];
+  return (
+    <Row
+      title={
+        <Text mono bold>
+          {loginName(request)}
+        </Text>
+      }
+      disabled={!armed}
+      onPress={onPress}
+      trailing={
+        <CountdownRing
+          expiresAt={request.expiresAt}
+          durationSec={REQUEST_LIFETIME_SEC}
+        />
+      }
+    >
+      <Text variant="detail">
+        {request.sessionType} from{' '}
+        <Text variant="detail" tone="text" mono>
+          {untrusted(request.sourceIp)}
+        </Text>
+      </Text>
+      <Text variant="detail">{context.filter(Boolean).join(' · ')}</Text>
+      <RequestBadges request={request} />
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTheme } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IconButton from '../components/IconButton.jsx';
+import Text from '../components/Text.jsx';
+import { GUTTER } from '../theme/metrics.js';
+
+/** Unlike the navigators' own header, this one grows with large text. */
+export default function Header({ back, navigation, options, route }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const title = options.title ?? route.name;
+  return (
+    <View style={frame}>
+      <View style={styles.bar}>
+        {back && (
+          <IconButton
+            icon="arrow-left"
+            label="Back"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={styles.title}>
+          {title !== '' && (
+            <Text variant={back ? 'heading' : 'title'}>{title}</Text>
+          )}
+        </View>
+        {options.headerRight?.({})}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: GUTTER / 2,
+  },
+  title: { flex: 1, paddingHorizontal: GUTTER / 2 },
+});

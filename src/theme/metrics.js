@@ -1,0 +1,10 @@
+import { Platform } from 'react-native';
+
+export const GUTTER = 20;
+
+/** The least width and height of anything that can be tapped. */
+export const TARGET = 44;
+
+export const RADIUS = { small: 8, large: 12 };
+
+export const MONO = Platform.select({ ios: 'Menlo', default: 'monospace' });

@@ -49,6 +49,7 @@ module.exports = {
       excludedFiles: ['src/native/**'],
       rules: { 'no-restricted-imports': ['error', ...PHONE_ONLY] },
     },
+    { files: ['test/app/**', 'test/native/**'], env: { jest: true } },
     { files: [...NODE_CODE, '*.cjs'], env: { node: true } },
   ],
 };

@@ -1,0 +1,106 @@
+import { refusalFor } from '../http/errorHandler.js';
+import { MAX_SOCKET_MESSAGES_PER_BEAT } from '../limits.js';
+import { isOlderThan, MINUTE } from '../time.js';
+import { CLOSE, sendText } from './phones.js';
+
+const HELLO_WITHIN_MS = 30_000;
+const BEAT_MS = 60_000;
+const CHECK_TOKEN_EVERY_SEC = 5 * MINUTE;
+
+function parse(data) {
+  try {
+    return JSON.parse(data) ?? {};
+  } catch {
+    return {};
+  }
+}
+
+class Conversation {
+  messagesThisBeat = 0;
+  awaitsPong = false;
+  token = null;
+  checkedAt = null;
+
+  constructor(context, socket) {
+    this.context = context;
+    this.socket = socket;
+    this.helloTimer = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
+  }
+
+  say(message) {
+    const now = this.context.clock.now();
+    sendText(this.socket, JSON.stringify({ ...message, now }));
+  }
+
+  checkToken() {
+    this.checkedAt = this.context.clock.now();
+    return this.context.authenticatePhone(this.token);
+  }
+
+  async greet(token) {
+    this.token = token;
+    clearTimeout(this.helloTimer);
+    const device = await this.checkToken();
+    if (this.socket.readyState === this.socket.OPEN) {
+      this.context.phones.add(device.id, this.socket);
+      this.say({ type: 'ready', pushToken: `socket:${device.id}` });
+    }
+  }
+
+  // The check also keeps a phone that only listens from counting as idle.
+  async answerPing() {
+    const now = this.context.clock.now();
+    if (isOlderThan(this.checkedAt, CHECK_TOKEN_EVERY_SEC, now)) {
+      await this.checkToken();
+    }
+    this.say({ type: 'pong' });
+  }
+
+  async hear(data) {
+    const { type, token } = parse(data);
+    const greeted = this.token !== null;
+    if (++this.messagesThisBeat > MAX_SOCKET_MESSAGES_PER_BEAT) {
+      this.socket.close(CLOSE.policy, 'tooMany');
+    } else if (!greeted) {
+      await this.greet(
+        type === 'hello' && typeof token === 'string' ? token : '',
+      );
+    } else if (type === 'ping') {
+      await this.answerPing();
+    }
+  }
+
+  // A dozing phone sends nothing, but its network stack still answers a ping.
+  beat() {
+    if (this.messagesThisBeat > 0) {
+      this.messagesThisBeat = 0;
+      this.awaitsPong = false;
+    } else if (this.awaitsPong) {
+      this.socket.terminate();
+    } else {
+      this.awaitsPong = true;
+      this.socket.ping();
+    }
+  }
+}
+
+export async function socketRoute(app, { context }) {
+  const options = { websocket: true, schema: { hide: true } };
+
+  app.get('/v1/socket', options, (socket, request) => {
+    const conversation = new Conversation(context, socket);
+    const heart = setInterval(() => conversation.beat(), BEAT_MS);
+
+    function hangUp(error) {
+      const { status, code } = refusalFor(error, request);
+      socket.close(status === 401 ? CLOSE.signedOut : CLOSE.tryLater, code);
+    }
+
+    socket.on('message', data => conversation.hear(data).catch(hangUp));
+    socket.on('pong', () => (conversation.awaitsPong = false));
+    socket.on('close', () => {
+      clearInterval(heart);
+      clearTimeout(conversation.helloTimer);
+    });
+  });
+}

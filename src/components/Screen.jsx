@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useTheme } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useSubmit from '../hooks/useSubmit.js';
@@ -19,6 +19,8 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const pull = useSubmit(() => onRefresh());
+  const [scrolled, setScrolled] = useState(false);
+  const edge = { borderColor: scrolled ? colors.border : colors.background };
   const safeArea = {
     paddingTop: headerless ? insets.top : 0,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
@@ -30,9 +32,14 @@ export default function Screen({
     <View
       style={[styles.fill, { backgroundColor: colors.background }, safeArea]}
     >
-      <View style={styles.fill}>
+      <View style={[styles.body, edge]}>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
+            scrollEventThrottle={64}
+            onScroll={event =>
+              setScrolled(event.nativeEvent.contentOffset.y > 0)
+            }
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
@@ -66,6 +73,7 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  body: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
   content: { flexGrow: 1, gap: 16, padding: GUTTER, paddingTop: 8 },
   clearOfFloating: { paddingBottom: 96 },
   floating: { position: 'absolute', right: GUTTER, bottom: GUTTER },

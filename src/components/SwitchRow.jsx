@@ -14,6 +14,8 @@ export default function SwitchRow({ value, onChange, ...row }) {
         <View aria-hidden inert style={styles.picture}>
           <Switch
             value={value}
+            thumbColor={colors.knob}
+            activeThumbColor={colors.knob}
             trackColor={{ false: colors.outline, true: colors.primary }}
           />
         </View>

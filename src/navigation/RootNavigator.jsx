@@ -47,6 +47,11 @@ export default function RootNavigator() {
   const openRequest = useCallback(
     id => {
       dismissSheets();
+      const shown = navigation.getCurrentRoute();
+      // Results that were left on screen would otherwise pile up behind Done.
+      if (shown.name === 'Request' && shown.params.id !== id) {
+        navigation.goBack();
+      }
       navigation.navigate('Request', { id, prompted: true });
     },
     [navigation],

@@ -68,6 +68,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600', marginTop: 3 },
+  label: {
+    fontFamily: 'System',
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    marginTop: 3,
+  },
   badge: { fontSize: 12, fontWeight: '700' },
 });

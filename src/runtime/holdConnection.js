@@ -1,6 +1,6 @@
 import { world } from '../services/world.js';
 import { reread, rereadAll } from '../stores/freshness.js';
-import { syncClock } from '../stores/useClockStore.js';
+import { ageOf, syncClock } from '../stores/useClockStore.js';
 import useConnectionStore, {
   setOffline,
 } from '../stores/useConnectionStore.js';
@@ -8,12 +8,14 @@ import { endSession } from '../stores/useSessionStore.js';
 import { onResume } from '../utils/appState.js';
 
 const POLL_MS = 4_000;
+const DOUBTFUL_AGE_MS = 5_000;
 
 /** Keeps the socket open and polls while it is not. Returns its stop. */
 export default function holdConnection(target) {
   const { socket, connectivity } = world;
   let isOpen = false;
   let hasNetwork = null;
+  let wasOffline = false;
 
   function catchUp() {
     socket.wake();
@@ -36,6 +38,9 @@ export default function holdConnection(target) {
     syncClock(message);
     if (message.type === 'changed') {
       reread(message.subject);
+    } else if (ageOf(message.now) > DOUBTFUL_AGE_MS) {
+      // It came late, or the phone's clock has jumped. A timed call tells which.
+      reread('requests');
     }
   }
 
@@ -51,9 +56,12 @@ export default function holdConnection(target) {
 
   function poll() {
     const { offline } = useConnectionStore.getState();
-    if (hasNetwork !== false && (offline || !isOpen)) {
+    if (wasOffline && !offline) {
+      catchUp();
+    } else if (hasNetwork !== false && (offline || !isOpen)) {
       reread('requests');
     }
+    wasOffline = offline;
   }
 
   const polling = setInterval(poll, POLL_MS);
@@ -62,11 +70,6 @@ export default function holdConnection(target) {
     socket.onMessage(followMessage),
     connectivity.onChange(followNetwork),
     onResume(catchUp),
-    useConnectionStore.subscribe(({ offline }, before) => {
-      if (before.offline && !offline) {
-        catchUp();
-      }
-    }),
   ];
   socket.open(target);
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AccountBanners from '../components/AccountBanners.jsx';
 import Button from '../components/Button.jsx';
 import DeliveryBanner from '../components/DeliveryBanner.jsx';
@@ -27,7 +27,11 @@ function OfflineCodeButton() {
 const tabOptions = count => ({
   headerRight: () => <OfflineCodeButton />,
   tabBarBadge: count || undefined,
-  tabBarAccessibilityLabel: count ? `Approvals, ${count} waiting` : undefined,
+  // VoiceOver reads only a tab's label, not its badge.
+  tabBarAccessibilityLabel:
+    count && Platform.OS === 'ios'
+      ? `Approvals, tab, ${count} waiting`
+      : undefined,
 });
 
 export default function ApprovalsScreen({ navigation }) {

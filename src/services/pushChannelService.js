@@ -5,10 +5,9 @@ export function createPushChannel({ socket, notifications }) {
   let token = null;
   const waiting = [];
 
-  socket.onState(state => {
-    if (state !== 'open') {
-      token = null;
-    }
+  // Each connection names its own token, just after it reports being open.
+  socket.onState(() => {
+    token = null;
   });
   socket.onMessage(message => {
     if (message.type === 'ready') {

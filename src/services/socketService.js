@@ -1,11 +1,8 @@
 import createEmitter from '../utils/createEmitter.js';
 
-const TIMING = {
-  heartbeatMs: 25_000,
-  answerMs: 8_000,
-  firstRetryMs: 500,
-  longestRetryMs: 20_000,
-};
+const HEARTBEAT_MS = 25_000;
+const ANSWER_MS = 8_000;
+const RETRY_MS = { first: 500, longest: 20_000 };
 const CLOSE_SIGNED_OUT = 4401;
 
 function parse(text) {
@@ -17,7 +14,7 @@ function parse(text) {
 }
 
 /** The service's WebSocket, held open from `open()` until `close()`. */
-export function createSocket(WebSocket, timing = TIMING) {
+export function createSocket(WebSocket) {
   const messages = createEmitter();
   const states = createEmitter();
   let target = null;
@@ -44,8 +41,10 @@ export function createSocket(WebSocket, timing = TIMING) {
 
   function retryLater() {
     hangUp();
-    const { firstRetryMs, longestRetryMs } = timing;
-    const ceiling = Math.min(firstRetryMs * 2 ** failures++, longestRetryMs);
+    const ceiling = Math.min(
+      RETRY_MS.first * 2 ** failures++,
+      RETRY_MS.longest,
+    );
     // The spread keeps phones from all returning at once after a restart.
     schedule(connect, (ceiling * (1 + Math.random())) / 2);
     states.emit('closed');
@@ -53,7 +52,7 @@ export function createSocket(WebSocket, timing = TIMING) {
 
   // React Native's WebSocket never notices a dead network by itself.
   function ping() {
-    schedule(retryLater, timing.answerMs);
+    schedule(retryLater, ANSWER_MS);
     line.send(JSON.stringify({ type: 'ping' }));
   }
 
@@ -62,7 +61,7 @@ export function createSocket(WebSocket, timing = TIMING) {
     if (!message?.type) {
       return;
     }
-    schedule(ping, timing.heartbeatMs);
+    schedule(ping, HEARTBEAT_MS);
     if (message.type === 'ready') {
       isReady = true;
       failures = 0;
@@ -89,7 +88,7 @@ export function createSocket(WebSocket, timing = TIMING) {
     line.onclose = handleClose;
     // A close event follows every error.
     line.onerror = () => {};
-    schedule(retryLater, timing.answerMs);
+    schedule(retryLater, ANSWER_MS);
   }
 
   function close() {

@@ -12,6 +12,7 @@ export default function superviseApi(api) {
   async function call(name, parameters) {
     const token = currentToken();
     const answersBefore = answers;
+    const sentAt = Date.now();
     const [{ value, reason: error }] = await Promise.allSettled([
       api[name](...parameters),
     ]);
@@ -31,7 +32,7 @@ export default function superviseApi(api) {
     if (error) {
       throw error;
     }
-    syncClock(value);
+    syncClock(value, Date.now() - sentAt);
     return value;
   }
 

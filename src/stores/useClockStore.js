@@ -1,7 +1,7 @@
 import createStore from './createStore.js';
 
-// Smaller differences are network delay, and would make countdowns stutter.
-const TOLERANCE_MS = 750;
+// Smaller corrections would only make countdowns stutter.
+const TOLERANCE_MS = 250;
 
 /** How far the service's clock is ahead of the phone's. */
 const useClockStore = createStore(
@@ -14,10 +14,21 @@ const useClockStore = createStore(
 
 export const serviceNow = () => Date.now() + useClockStore.getState().offsetMs;
 
-/** Takes any reply or socket message, and uses its `now` if it has one. */
-export function syncClock({ now }) {
-  if (now && Math.abs(Date.parse(now) - serviceNow()) > TOLERANCE_MS) {
-    useClockStore.setState({ offsetMs: Date.parse(now) - Date.now() });
+/** How long ago, by the app's reckoning, the service's clock read `now`. */
+export const ageOf = now => serviceNow() - Date.parse(now);
+
+/**
+ * Takes any reply or socket message. Its `now` is at most `maxAgeMs` old, which
+ * can be hours if the app was suspended with it unread. So the offset moves only
+ * as far as the message proves it wrong: offline codes depend on it.
+ */
+export function syncClock({ now }, maxAgeMs = Infinity) {
+  const ageMs = now ? ageOf(now) : 0;
+  const errorMs = ageMs - Math.max(0, Math.min(ageMs, maxAgeMs));
+  if (Math.abs(errorMs) > TOLERANCE_MS) {
+    useClockStore.setState(({ offsetMs }) => ({
+      offsetMs: offsetMs - errorMs,
+    }));
   }
 }
 

@@ -5,6 +5,7 @@ const extend = (base, colors) => ({
   colors: {
     ...colors,
     notification: colors.danger,
+    knob: '#FFFFFF',
     primarySoft: colors.surface,
     mutedSoft: colors.surface,
   },

@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 
-export const isInFront = () => AppState.currentState === 'active';
+// At launch the state can be unknown, which must not disable any button.
+export const isInFront = () =>
+  !['background', 'inactive'].includes(AppState.currentState);
 
 export function onFrontChange(listener) {
   const subscription = AppState.addEventListener('change', listener);

@@ -7,6 +7,8 @@ export const clockTime = time => format(time, 'HH:mm:ss');
 
 export const dateAndTime = time => format(time, 'd MMM yyyy, HH:mm');
 
+export const exactTime = time => format(time, 'd MMM yyyy, HH:mm:ss');
+
 export function timeAgo(time) {
   const now = serviceNow();
   return now - new Date(time) < MINUTE_MS

@@ -10,8 +10,7 @@ const spellOut = character => {
 
 /** Text from a server, cut short, in which nothing can hide or reorder. */
 export default function untrusted(text) {
-  const characters = [...(text ?? '')];
-  const kept = characters.slice(0, MAX_LENGTH).join('');
+  const characters = [...(text ?? '').replace(HIDDEN, spellOut)];
   const ending = characters.length > MAX_LENGTH ? '…' : '';
-  return kept.replace(HIDDEN, spellOut) + ending;
+  return characters.slice(0, MAX_LENGTH).join('') + ending;
 }

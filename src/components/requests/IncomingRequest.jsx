@@ -49,13 +49,6 @@ function RisenRequest({ request, onReview }) {
         <View style={styles.summary}>
           <View style={styles.lines}>
             <Text variant="heading">Is this you?</Text>
-            <Text>
-              <Text mono bold>
-                {loginName(request)}
-              </Text>{' '}
-              {loginWish(request)} from{' '}
-              <Text mono>{untrusted(request.sourceIp)}</Text>
-            </Text>
             <RequestBadges request={request}>
               {others > 0 && (
                 <Badge
@@ -71,6 +64,13 @@ function RisenRequest({ request, onReview }) {
             durationSec={REQUEST_LIFETIME_SEC}
           />
         </View>
+        <Text>
+          <Text mono bold>
+            {loginName(request)}
+          </Text>{' '}
+          {loginWish(request)} from{' '}
+          <Text mono>{untrusted(request.sourceIp)}</Text>
+        </Text>
       </Sheet>
     </View>
   );
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     maxHeight: '80%',
   },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  lines: { flex: 1, gap: 4 },
+  lines: { flex: 1 },
 });

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { METHOD_LABELS } from '../../data/outcomes.js';
-import { clockTime, dateAndTime } from '../../utils/times.js';
+import { clockTime, exactTime } from '../../utils/times.js';
 import untrusted from '../../utils/untrusted.js';
 import Fact from '../Fact.jsx';
 import NewAddressBadge from './NewAddressBadge.jsx';
 
 export default function LoginFacts({ login }) {
   const { ownerEmail, method, decidedDeviceModel, sessions } = login;
-  const showTime = login.status === 'pending' ? clockTime : dateAndTime;
+  const showTime = login.status === 'pending' ? clockTime : exactTime;
   return (
     <View>
       <Fact label="Source IP" value={untrusted(login.sourceIp)} mono>

@@ -16,7 +16,7 @@ export default function ReferencePanel({ request }) {
         <Text variant="code" accessibilityHint={spelledOut} style={styles.code}>
           {request.reference}
         </Text>
-        <Text variant="detail">Your terminal shows the same.</Text>
+        <Text variant="detail">Check it in your terminal.</Text>
       </View>
       <CountdownRing
         expiresAt={request.expiresAt}

@@ -16,17 +16,23 @@ const RISE = { from: 320, durationMs: 240 };
 
 function useRise() {
   const [drop] = useState(() => new Animated.Value(RISE.from));
+  const [isReduced, setIsReduced] = useState(null);
+
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isReduced =>
-      Animated.timing(drop, {
-        toValue: 0,
-        duration: isReduced ? 0 : RISE.durationMs,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: true,
-      }).start(),
-    );
-    return () => drop.stopAnimation();
-  }, [drop]);
+    if (isReduced === null) {
+      AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+      return undefined;
+    }
+    const rise = Animated.timing(drop, {
+      toValue: 0,
+      duration: isReduced ? 0 : RISE.durationMs,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    rise.start();
+    return () => rise.stop();
+  }, [drop, isReduced]);
+
   return { transform: [{ translateY: drop }] };
 }
 
@@ -47,7 +53,7 @@ export default function Sheet({ title, message, footer, style, children }) {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, footer && styles.aboveFooter]}
       >
         {title && (
           <View style={styles.head}>
@@ -70,5 +76,6 @@ const styles = StyleSheet.create({
   },
   content: { gap: 16, padding: GUTTER },
   head: { gap: 4 },
-  footer: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  aboveFooter: { paddingBottom: 8 },
+  footer: { padding: GUTTER, paddingTop: 12 },
 });

@@ -1,6 +1,7 @@
 import { useTheme } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -37,7 +38,9 @@ export default function SheetHost() {
   if (!isOpen && !lingers) {
     return null;
   }
-  const dismiss = () => top?.close();
+  // A tap that puts the keyboard away must not also lose what was typed.
+  const dismiss = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : top?.close();
   return (
     <Modal
       transparent

@@ -55,7 +55,7 @@ function IosDialog({ title, value, maximumDate, onPick, onCancel }) {
   const [date, setDate] = useState(value);
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <Modal transparent onRequestClose={onCancel}>
       <View style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
         <View
           accessibilityViewIsModal

@@ -341,6 +341,9 @@ int64_t nanoseconds(const timespec &time) {
 // Returns nothing unless the path is a regular file that can be opened.
 optional<string> readFile(const string &path) {
   const Fd file = openFile(path, O_RDONLY);
+  // A fault of the machine must not pass for a file that is not there.
+  const bool fault = errno == EIO || errno == EMFILE || errno == ENFILE || errno == ENOMEM;
+  require(file.isOpen() || !fault, "open a file");
   FileStatus found{};
   if (!file.isOpen() || fstat(file.get(), &found) != 0 || !S_ISREG(found.st_mode)) return nullopt;
   return readAll(file.get());
@@ -389,11 +392,14 @@ string firstExisting(const List &paths) {
 // The nearest part of a path, up to `top`, that anyone but root and `owner` could change.
 optional<string> looseLink(const string &path, uid_t owner, const string &top = "/") {
   std::error_code missing;
-  for (auto part = std::filesystem::canonical(path, missing);; part = part.parent_path()) {
+  const auto whole = std::filesystem::canonical(path, missing);
+  for (auto part = whole;; part = part.parent_path()) {
     const auto found = sys::status(part);
     if (!found) return path;
     const bool foreign = found->st_uid != 0 && found->st_uid != owner;
-    if (foreign || (found->st_mode & (S_IWGRP | S_IWOTH)) != 0) return part;
+    // In a sticky folder, such as /tmp, nobody can replace what belongs to another.
+    const bool sticky = part != whole && (found->st_mode & S_ISVTX) != 0;
+    if (foreign || (!sticky && (found->st_mode & (S_IWGRP | S_IWOTH)) != 0)) return part;
     if (part == top || part == "/") return nullopt;
   }
 }
@@ -1476,8 +1482,8 @@ List argumentsFor(const Question &question, const User &user, bool withOrigin) {
   return arguments;
 }
 
-string answerFile(const Folders &folders, const User &user) {
-  return folders.sshdAnswers() + text::hex(user.name);
+string answerFile(const Folders &folders, const string &userName) {
+  return folders.sshdAnswers() + text::hex(userName);
 }
 
 // The settings that sshd applies to this user. `sshd -T` takes as long as the rest of a login, so
@@ -1492,11 +1498,16 @@ Fields settingsFor(const User &user, const Question &question, const Folders &fo
     inputs += "\n" + each.file + " " + each.keyword + " " + each.value;
   const string stamp = text::hex(crypto::sha256(inputs));
 
-  const auto kept = fields::load(answerFile(folders, user));
+  const auto kept = fields::load(answerFile(folders, user.name));
   if (kept && (*kept)["stamp"] == stamp) return *kept;
   Fields answer = run(arguments);
   answer.add("stamp", stamp);
-  succeeds([&] { fields::store(answerFile(folders, user), answer); });
+  for (const Directive &each : all) {
+    // sshd's own answer is always yes, because of the gate's rules.
+    if (each.keyword != "exposeauthinfo" || each.file == folders.rules()) continue;
+    answer.add("exposeauthinfo_unguarded", text::lower(each.value));
+  }
+  succeeds([&] { fields::store(answerFile(folders, user.name), answer); });
   return answer;
 }
 
@@ -1506,7 +1517,7 @@ Fields settingsInEffect(const User &user, const Question &question, const Folder
   try {
     return settingsFor(user, question, folders);
   } catch (const Refusal &) {
-    if (const auto kept = fields::load(answerFile(folders, user))) return *kept;
+    if (const auto kept = fields::load(answerFile(folders, user.name))) return *kept;
     throw;
   }
 }
@@ -1658,7 +1669,7 @@ struct ConnectionGuarded {
 ConnectionGuarded read(const Folders &folders) {
   ConnectionGuarded accounts;
   bool whole = false;
-  for (const string &line : text::split(folders.readTrusted(folders.rules()), "\r\n")) {
+  for (const string &line : text::split(sys::readFile(folders.rules()).value_or(""), "\r\n")) {
     if (text::startsWith(line, kReturning))
       accounts.returning.insert(line.substr(kReturning.size()));
     if (!text::startsWith(line, kMatch)) continue;
@@ -1666,7 +1677,7 @@ ConnectionGuarded read(const Folders &folders) {
     accounts.named.insert(names.begin(), names.end());
     whole = true;
   }
-  if (!whole) throw Refusal(folders.rules() + " is damaged; delete it and enroll again");
+  if (!whole) throw Refusal(folders.rules() + " is missing or damaged; delete it and enroll again");
   return accounts;
 }
 
@@ -1741,6 +1752,7 @@ struct Options {
   optional<string> command;
   bool userRc = true;
   bool pty = true;
+  bool tunnels = true;
   bool certAuthority = false;
   optional<string> from;
   optional<string> expiry;
@@ -1753,14 +1765,16 @@ void applyFlag(Options &options, const string &name) {
   const bool on = !text::startsWith(name, "no-");
   const string flag = on ? name : name.substr(3);
   if (name == "restrict") {
-    options.userRc = options.pty = false;
+    options.userRc = options.pty = options.tunnels = false;
   } else if (name == "cert-authority") {
     options.certAuthority = true;
   } else if (flag == "user-rc") {
     options.userRc = on;
   } else if (flag == "pty") {
     options.pty = on;
-  } else if (!text::isOneOf(flag, {"port-forwarding", "agent-forwarding", "x11-forwarding"})) {
+  } else if (flag == "port-forwarding") {
+    options.tunnels = on;
+  } else if (flag != "agent-forwarding" && flag != "x11-forwarding") {
     options.doubtful = true;
   }
 }
@@ -1893,7 +1907,14 @@ struct Restriction {
   optional<string> command;
   bool userRc = true;
   bool unattended = false;
+  // An unattended key that could also open tunnels, were they not closed beside the forced command.
+  bool opensTunnels = false;
 };
+
+bool opensTunnels(const Options &options, const Fields &config) {
+  return (options.tunnels && config["disableforwarding"] != "yes") ||
+         config["permittunnel"] != "no";
+}
 
 void narrow(Restriction &restriction, const Options &options) {
   // sshd has already refused a login for which two commands differ.
@@ -1933,6 +1954,13 @@ bool mayHideCommand(const User &user, const Fields &config, bool hasTerminal) {
          });
 }
 
+bool hasOnlyRestrictedKeys(const User &user, const Fields &config) {
+  const auto entries = sshkey::entriesOf(user, config);
+  return !entries.empty() && std::all_of(entries.begin(), entries.end(), [](const auto &entry) {
+    return entry.options.command.has_value();
+  });
+}
+
 class Finder {
  public:
   Finder(const User &user, const Fields &config, const Settings &settings,
@@ -1941,6 +1969,7 @@ class Finder {
 
   Restriction of(const string &authInfo) const {
     if (authInfo.empty()) return ofUnknownKey();
+    if (sshkey::usedIn(authInfo).empty()) requireKeylessLoginIsPossible();
     Restriction restriction;
     for (const string &blob : sshkey::usedIn(authInfo)) {
       if (const auto certificate = sshkey::parseCertificate(blob)) {
@@ -1950,7 +1979,9 @@ class Finder {
       }
       const Options options = choose(linesWith(blob, false));
       narrow(restriction, options);
-      restriction.unattended |= options.command && isListedUnattended(blob);
+      if (!options.command || !isListedUnattended(blob)) continue;
+      restriction.unattended = true;
+      restriction.opensTunnels = opensTunnels(options, config_);
     }
     return restriction;
   }
@@ -2018,10 +2049,16 @@ class Finder {
       }
       if (!chosen) chosen = line;
       chosen->userRc &= line.userRc;
+      chosen->tunnels |= line.tunnels;
       if (!line.doubtful && (originKnown || !line.from)) break;
     }
-    if (!chosen) requireNoHiddenOptions();
-    return chosen.value_or(Options());
+    if (chosen) return *chosen;
+    const bool external = sshd::isSet(config_, "authorizedkeyscommand") ||
+                          sshd::isSet(config_, "authorizedprincipalscommand");
+    if (!lines.empty() || !external)
+      throw Refusal("this SSH key is no longer authorized for this login");
+    requireNoHiddenOptions();
+    return {};
   }
 
   void requireNoHiddenOptions() const {
@@ -2030,6 +2067,19 @@ class Finder {
         "this SSH key is in no file that the gate can read, so it may carry a command= that the "
         "gate would lift. If keys from AuthorizedKeysCommand and AuthorizedPrincipalsCommand never "
         "do, root can set `external_keys_unrestricted = yes` in gate.conf");
+  }
+
+  // sshd's note of the key is a file that belongs to the user, and a key restricted to sftp could
+  // rewrite it to say "password". An account that has only such keys is not believed.
+  void requireKeylessLoginIsPossible() const {
+    const spwd *shadow = getspnam(user_.name.c_str());
+    const bool noPassword =
+        shadow != nullptr && (*shadow->sp_pwdp == '!' || *shadow->sp_pwdp == '*');
+    const bool otherWays =
+        config_["gssapiauthentication"] == "yes" || config_["hostbasedauthentication"] == "yes";
+    if (noPassword && !otherWays && hasOnlyRestrictedKeys(user_, config_)) {
+      throw Refusal("sshd names no key, but this account has no password and only restricted keys");
+    }
   }
 
   // With /tmp full, sshd cannot say which key was used. That is harmless if no key that could have
@@ -2041,7 +2091,7 @@ class Finder {
           "restricted to a command");
     }
     if (sshd::isSet(config_, "authorizedkeyscommand")) requireNoHiddenOptions();
-    return {nullopt, false, false};
+    return {nullopt, false};
   }
 
   bool isListedUnattended(const string &blob) const {
@@ -2067,6 +2117,7 @@ void addPlan(Fields &plan, const restriction::Restriction &restriction, const Fi
   plan.add("planned", "yes");
   if (restriction.command) plan.add("restricted_to", text::hex(*restriction.command));
   plan.add("user_rc", restriction.userRc ? config["permituserrc"] : "no");
+  plan.add("auth_info", config["exposeauthinfo_unguarded"]);
   plan.add("print_motd", config["printmotd"]);
   plan.add("pam_service", pam::serviceOf(config));
   for (const string &line : config.all("subsystem"))
@@ -2088,12 +2139,13 @@ bool isInternalSftp(const string &command) {
 }
 
 // Without what only the forced command brought: sshd's two variables, and the first shell's own.
-List environmentFor(const Caller &caller, bool restricted) {
+List environmentFor(const Caller &caller, const Fields &plan) {
   List kept;
   for (const string &entry : caller.environment()) {
     const string name = text::cut(entry, "=").first;
-    if (name == "SSH_USER_AUTH" || name == "_" || entry == "SHLVL=0") continue;
-    if (name != "SSH_ORIGINAL_COMMAND" || restricted) kept.push_back(entry);
+    if (name == "SSH_USER_AUTH" && plan["auth_info"] != "yes") continue;
+    if (name == "SSH_ORIGINAL_COMMAND" && !plan.has("restricted_to")) continue;
+    if (name != "_" && entry != "SHLVL=0") kept.push_back(entry);
   }
   return kept;
 }
@@ -2134,12 +2186,11 @@ void runUserRc(const User &user, const List &environment) {
 [[noreturn]] void handOver(const Caller &caller, const User &user, const Fields &plan) {
   caller.restore();
   const auto requested = caller.variable("SSH_ORIGINAL_COMMAND");
-  const bool restricted = plan.has("restricted_to");
-  const auto command = restricted ? text::unhex(plan["restricted_to"]) : requested;
+  const auto command = plan.has("restricted_to") ? text::unhex(plan["restricted_to"]) : requested;
   const bool subsystem =
       requested &&
       (isInternalSftp(*requested) || text::isOneOf(text::trim(*requested), plan.all("subsystem")));
-  const List environment = environmentFor(caller, restricted);
+  const List environment = environmentFor(caller, plan);
   const string shell = text::baseName(user.shell);
 
   if (!command) showMotd(user, plan);
@@ -2244,7 +2295,7 @@ using state::State;
 namespace ledger {
 
 constexpr size_t kLineBytes = 128;
-constexpr size_t kLines = 2048;
+constexpr size_t kLines = 512;
 constexpr int64_t kHourSec = 3600;
 constexpr int64_t kWrongResponses = 10;
 
@@ -2335,17 +2386,23 @@ class Ledger {
 
   void setDebt(uid_t uid, int64_t debt) { put({"tries", to_string(uid), to_string(now_ + debt)}); }
 
-  // A line whose time has passed, then a blank one, and last a key that the service has dropped.
-  size_t freeIndex() const {
-    size_t at = indexWhere([&](const Entry &each) {
-      return text::isOneOf(each.kind, {"tries", "response"}) && text::number(each.value) < now_;
-    });
-    if (at < kLines) return at;
-    at = indexWhere([&](const Entry &each) {
+  // A line whose time has passed, then a blank one, then a key that the service has dropped. A key
+  // may also take a line that is still in use, so that guessing can never crowd it out.
+  size_t freeIndex(bool forKey) const {
+    const auto isTimed = [](const Entry &each) {
+      return text::isOneOf(each.kind, {"tries", "response"});
+    };
+    const auto isOver = [&](const Entry &each) {
+      return isTimed(each) && text::number(each.value) < now_;
+    };
+    const auto isDropped = [&](const Entry &each) {
       return each.kind == "key" && !state_.listsAsUnused(text::unhex(each.subject));
-    });
-    if (at < kLines) return at;
-    throw Refusal("the ledger of spent codes is full");
+    };
+    size_t at = indexWhere(isOver);
+    if (at >= kLines) at = indexWhere(isDropped);
+    if (at >= kLines && forKey) at = indexWhere(isTimed);
+    if (at >= kLines) throw Refusal("the ledger of spent codes is full");
+    return at;
   }
 
   bool putOnce(const Entry &entry) {
@@ -2356,7 +2413,7 @@ class Ledger {
 
   void put(const Entry &entry) {
     size_t at = indexOf(entry.kind, entry.subject);
-    if (at == entries_.size()) at = freeIndex();
+    if (at == entries_.size()) at = freeIndex(entry.kind == "key");
     const auto offset = static_cast<off_t>(at * kLineBytes);
     sys::require(pwrite(file_.get(), format(entry).data(), kLineBytes, offset) == kLineBytes &&
                      fdatasync(file_.get()) == 0,
@@ -2770,7 +2827,7 @@ class Prompt : sys::Scoped {
     if (!isOpen()) return;
     draw("");
     // Half a key must not end up on the shell's command line.
-    tcflush(STDIN_FILENO, TCIFLUSH);
+    if (asked_) tcflush(STDIN_FILENO, TCIFLUSH);
     tcsetattr(STDIN_FILENO, TCSANOW, &original_);
   }
 
@@ -2798,6 +2855,7 @@ class Prompt : sys::Scoped {
 
   void showTimeLeft(int64_t leftMs) {
     if (!isOpen()) return;
+    asked_ = true;
     const int64_t seconds = std::max<int64_t>(leftMs + 999, 0) / 1000;
     draw(to_string(seconds / 60) + ":" + text::zeroPadded(seconds % 60, 2) +
          " left. Response or emergency key (not shown): ");
@@ -2820,6 +2878,7 @@ class Prompt : sys::Scoped {
   }
 
   bool open_ = false;
+  bool asked_ = false;
   termios original_{};
   string drawn_;
 };
@@ -2889,7 +2948,7 @@ class Attempt {
   Outcome run() {
     while (!outcome_) step();
     // Also ends the prompt's line, for programs that read the terminal line by line.
-    if (prompt_.isOpen() && outcome_->admits()) prompt_.tell("approved");
+    if (greeted_ && prompt_.isOpen() && outcome_->admits()) prompt_.tell("approved");
     return *outcome_;
   }
 
@@ -2905,8 +2964,22 @@ class Attempt {
     if (const auto answer = service_.collect()) hear(*answer);
     if (outcome_) return;
     if (left() <= 0) return end("timeout");
+    if (crowdedOut_ && !mayTakeCode()) {
+      outcome_ = expired("tooMany");
+      return;
+    }
     if (isHopeless()) return settleHere(expired("unreachable"));
-    greet();
+    converse();
+  }
+
+  void converse() {
+    if (promptDue_ && elapsed() >= terminal::kScriptInputMs) {
+      promptDue_ = false;
+      prompt_.open();
+    }
+    const bool worthSaying = reported_ || (reach_ == Reach::kCutOff && prompt_.isOpen());
+    if (promptDue_ || !worthSaying) return;
+    if (!std::exchange(greeted_, true)) greet();
     prompt_.showTimeLeft(left());
     if (const auto line = prompt_.takeLine()) takeCode(codes::clean(*line));
   }
@@ -2942,7 +3015,15 @@ class Attempt {
     reach_ = Reach::kOnline;
     reported_ = true;
     service_.acknowledge();
+    if (verdict.status == "expired" && verdict.reason == "tooMany") return crowdOut(verdict);
     if (verdict.status != "pending") outcome_ = verdict;
+  }
+
+  // No phone will be asked, but others at the same address must not keep the admin from a code.
+  void crowdOut(const Outcome &verdict) {
+    if (!crowdedOut_ && mayTakeCode()) prompt_.tell(verdict.refusal() + ", so only a code works");
+    crowdedOut_ = true;
+    nextCall_ = INT64_MAX;
   }
 
   void cutOff(const string &problem) {
@@ -2957,19 +3038,14 @@ class Attempt {
     reach_ = Reach::kCutOff;
   }
 
+  bool mayTakeCode() const { return promptDue_ || prompt_.isOpen(); }
+
   // No phone has heard of this login, and nobody can type a code.
   bool isHopeless() const {
-    const bool mayTakeCode = login_.hasTerminal && (prompt_.isOpen() || !greeted_);
-    return reach_ == Reach::kCutOff && !reported_ && !mayTakeCode && elapsed() >= kRestartGraceMs;
+    return reach_ == Reach::kCutOff && !reported_ && !mayTakeCode() && elapsed() >= kRestartGraceMs;
   }
 
-  void greet() {
-    const bool due = login_.hasTerminal
-                         ? reach_ != Reach::kUnknown && elapsed() >= terminal::kScriptInputMs
-                         : reported_;
-    if (greeted_ || !due) return;
-    greeted_ = true;
-    if (login_.hasTerminal) prompt_.open();
+  void greet() const {
     say("open the app on your phone and approve reference " + codes::referenceOf(login_.id));
     if (prompt_.isOpen()) {
       say("for an offline code, use challenge " + challenge_.substr(0, 3) + " " +
@@ -3079,6 +3155,8 @@ class Attempt {
   terminal::Prompt prompt_;
   Reach reach_ = Reach::kUnknown;
   bool reported_ = false;
+  bool crowdedOut_ = false;
+  bool promptDue_ = login_.hasTerminal;
   bool greeted_ = false;
   int responseTries_ = kResponseTries;
   int64_t nextCall_ = 0;
@@ -3158,10 +3236,7 @@ bool takesCodes(const User &user, const Fields &config, const Folders &folders) 
                             config["forcecommand"] != rules::forcedCommand(folders);
   if (otherCommand || config["permittty"] == "no" || obstacle(user, config)) return false;
   if (user.uid == 0 && config["permitrootlogin"] == "forced-commands-only") return false;
-  const auto keys = sshkey::entriesOf(user, config);
-  const bool onlyJobs = !keys.empty() && std::all_of(keys.begin(), keys.end(), [](const auto &key) {
-    return key.options.command || !key.options.pty;
-  });
+  const bool onlyJobs = restriction::hasOnlyRestrictedKeys(user, config);
   return isInUse(user, config) && (!onlyJobs || hasPassword(user, config));
 }
 
@@ -3207,7 +3282,8 @@ struct Report {
   List notes;
   bool anyGuarded = false;
   bool pamMissing = false;
-  bool awaitsReload = false;
+  // Nothing, when sshd keeps no pid file to tell by.
+  optional<bool> awaitsReload;
 };
 
 constexpr const char *kReloadNote =
@@ -3231,7 +3307,7 @@ class Audit {
     checkOtherLines();
     for (const User &user : accounts::all(folders_, self)) noting([&] { checkAccount(user); });
     for (const auto &key : settings_.unattended) noting([&] { checkUnattended(key); });
-    if (report_.awaitsReload) note(kReloadNote);
+    if (report_.awaitsReload.value_or(false)) note(kReloadNote);
     return report_;
   }
 
@@ -3359,11 +3435,11 @@ class Audit {
   void checkReload(const Fields &config) {
     const auto loaded = sys::status(config["pidfile"]);
     if (!loaded || addedLine() == nullptr) return;
-    for (const string &file : {addedLine()->file, folders_.rules()}) {
+    const auto isNewer = [&](const string &file) {
       const auto changed = sys::status(file);
-      report_.awaitsReload |=
-          changed && sys::nanoseconds(changed->st_mtim) > sys::nanoseconds(loaded->st_mtim);
-    }
+      return changed && sys::nanoseconds(changed->st_mtim) > sys::nanoseconds(loaded->st_mtim);
+    };
+    report_.awaitsReload = isNewer(addedLine()->file) || isNewer(folders_.rules());
   }
 
   // These two return whether sshd starts the gate for the account.
@@ -3439,13 +3515,20 @@ class Audit {
   void checkUnattended(const settings::UnattendedKey &key) {
     const auto user = users::named(key.user);
     const auto entries = user ? sshkey::entriesOf(*user, configOf(*user)) : vector<sshkey::Entry>();
-    const bool qualifies = std::any_of(entries.begin(), entries.end(), [&](const auto &entry) {
+    const auto found = std::find_if(entries.begin(), entries.end(), [&](const auto &entry) {
       return entry.options.command && crypto::sha256(entry.blob) == key.digest;
     });
     const string place = "gate.conf, line " + to_string(key.line) + ": ";
-    if (qualifies) return note(place + "one unattended key of " + key.user + " is never asked.");
-    gap(place + key.user + " has no such key with a command=, so it is not unattended",
-        "check the user and the fingerprint, and give the key a command= in authorized_keys");
+    if (found == entries.end()) {
+      gap(place + key.user + " has no such key with a command=, so it is not unattended",
+          "check the user and the fingerprint, and give the key a command= in authorized_keys");
+    } else if (named_.count(key.user) != 0 &&
+               restriction::opensTunnels(found->options, configOf(*user))) {
+      gap(place + "this key could open tunnels, so it is not unattended",
+          "add `restrict` to its options in authorized_keys, and leave PermitTunnel off");
+    } else {
+      note(place + "one unattended key of " + key.user + " is never asked.");
+    }
   }
 
   const Folders &folders_;
@@ -3461,7 +3544,7 @@ class Audit {
 // The keys by which `sync` tells the service.
 Fields summary(const Report &report) {
   List findings = report.gaps;
-  if (report.awaitsReload) findings.emplace_back(kReloadNote);
+  if (report.awaitsReload.value_or(false)) findings.emplace_back(kReloadNote);
   string guard = findings.empty() ? "ok" : "gaps";
   if (!report.anyGuarded) guard = "off";
   if (report.pamMissing) guard = "pamMissing";
@@ -3513,6 +3596,8 @@ int check(const Context &context) {
   const Settings settings = settings::load(context.folders);
   const audit::Report report = audit::Audit(context.folders, settings).run(context.caller.user());
   printReport(report);
+  // So that the app shows the same at once. The result here does not depend on the service.
+  succeeds([&] { Service(context.folders, settings, 0).syncAll(audit::summary(report)); });
   return report.gaps.empty() ? 0 : 1;
 }
 
@@ -3524,7 +3609,7 @@ audit::Report auditAndSync(const Context &context) {
 }
 
 int sync(const Context &context) {
-  if (!auditAndSync(context).awaitsReload) rules::forgetReturning(context.folders);
+  if (!auditAndSync(context).awaitsReload.value_or(true)) rules::forgetReturning(context.folders);
   const bool released = sys::exists(context.folders.released());
   print(released ? "This server was removed in the app. Its logins are no longer checked."
                  : "Synced.");
@@ -3581,6 +3666,7 @@ int guardConnection(const Context &context) {
   }
   if (!removing) requireGuardable(context, names, guarded.named);
   rules::write(context.folders, guarded);
+  for (const string &name : names) unlink(sshd::answerFile(context.folders, name).c_str());
   const string list = text::join({guarded.named.begin(), guarded.named.end()}, ", ");
   print("Accounts with the connection guard: " + (list.empty() ? "none" : list));
   print("Now reload sshd: systemctl reload ssh (or sshd)");
@@ -3620,8 +3706,8 @@ Settings parseArguments(const List &arguments) {
 string readCode() {
   if (isatty(STDIN_FILENO) == 1) sys::writeAll(STDERR_FILENO, "Enrollment code from the app: ");
   string typed;
-  while (!text::contains(typed, "\n") && typed.size() < 256 && sys::readMore(STDIN_FILENO, typed)) {
-    continue;
+  while (!text::contains(typed, "\n") && typed.size() < 256) {
+    if (!sys::readMore(STDIN_FILENO, typed)) break;
   }
   string code = codes::clean(typed);
   if (codes::isEnrollmentCode(code)) return code;
@@ -3633,7 +3719,9 @@ void prepareFolders(const Folders &folders) {
   for (const string &folder :
        {folders.etc, folders.var, folders.queue(), folders.connections(), folders.sshdAnswers()}) {
     const mode_t mode = folder == folders.etc && folders.installed ? 0755 : 0700;
-    sys::require(mkdir(folder.c_str(), mode) == 0 || errno == EEXIST, "create " + folder);
+    sys::require(
+        mkdir(folder.c_str(), mode) == 0 || (errno == EEXIST && chmod(folder.c_str(), mode) == 0),
+        "create " + folder);
     folders.requireRootOnly(folder);
   }
   ledger::create(folders);
@@ -3734,18 +3822,15 @@ class Entrance {
     succeeds([&] {
       if (settings.unattended.empty()) return;
       const Fields config = sshdSettings(settings);
-      login.kind =
-          kindOf(restriction::Finder(user_, config, settings, connection_.link).of(authInfo));
+      const auto found =
+          restriction::Finder(user_, config, settings, connection_.link).of(authInfo);
+      if (found.unattended && !found.opensTunnels) login.kind = attempt::Kind::kUnattended;
     });
     Fields record;
     decide(service, login, record);
   }
 
  private:
-  static attempt::Kind kindOf(const restriction::Restriction &restriction) {
-    return restriction.unattended ? attempt::Kind::kUnattended : attempt::Kind::kPerson;
-  }
-
   Fields sshdSettings(const Settings &settings) const {
     return sshd::settingsInEffect(user_, sshd::about(connection_, settings), folders_);
   }
@@ -3777,7 +3862,7 @@ class Entrance {
     attempt::Login login{user_, connection_.address(), "other"};
     Fields record;
     try {
-      login.kind = kindOf(plan(record, settings));
+      if (plan(record, settings).unattended) login.kind = attempt::Kind::kUnattended;
     } catch (const Refusal &) {
       attempt::logLater(folders_, login, attempt::expired("refused"));
       service.ask("sync", {});
@@ -3819,6 +3904,17 @@ class Entrance {
   session::handOver(caller, user, plan);
 }
 
+bool hasConnectionGuard(const User &user, const Folders &folders) {
+  try {
+    const rules::ConnectionGuarded guarded = rules::read(folders);
+    return guarded.named.count(user.name) + guarded.returning.count(user.name) > 0;
+  } catch (const Refusal &) {
+    // With the list gone, only an account that was last seen under the forced command passes.
+    const Fields lastSeen = fields::load(sshd::answerFile(folders, user.name)).value_or(Fields());
+    return lastSeen["forcecommand"] != rules::forcedCommand(folders);
+  }
+}
+
 // PAM runs this for every account. Those that are not named meet the forced command afterwards.
 int guardConnection(const verbs::Context &context) {
   const auto &[caller, folders, arguments] = context;
@@ -3830,11 +3926,17 @@ int guardConnection(const verbs::Context &context) {
 
   const auto user = users::named(*name);
   if (!user) throw Refusal("there is no account called " + *name);
-  const rules::ConnectionGuarded guarded = rules::read(folders);
-  if (guarded.named.count(user->name) + guarded.returning.count(user->name) == 0) return 0;
-  folders.requireRootOnly(folders.var);
-  Entrance(caller, folders, *user).admitConnection();
-  return 0;
+  if (!hasConnectionGuard(*user, folders)) return 0;
+  try {
+    folders.requireRootOnly(folders.var);
+    Entrance(caller, folders, *user).admitConnection();
+    return 0;
+  } catch (...) {
+    // sshd only restricts a connection that PAM refuses, and `ssh -N` would sit there for ever.
+    const auto parent = connection::process(to_string(getppid()));
+    if (parent && connection::isSshd(*parent)) kill(std::stoi(parent->pid), SIGTERM);
+    throw;
+  }
 }
 
 }  // namespace entrance

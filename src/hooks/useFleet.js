@@ -9,9 +9,13 @@ const { compare } = new Intl.Collator(undefined, { numeric: true });
 
 const byName = (a, b) => compare(a.name, b.name);
 
+const isShared = group => group.role !== 'owner';
+
+const ownFirst = (a, b) => isShared(a) - isShared(b) || byName(a, b);
+
 const refresh = () => reread('servers');
 
-/** Groups and flagged servers, each in the order of their names, as one remote. */
+/** Groups and flagged servers, in the order in which they show, as one remote. */
 export default function useFleet() {
   const groups = useGroupsStore();
   const servers = useServersStore();
@@ -21,7 +25,7 @@ export default function useFleet() {
     () =>
       groups.data &&
       servers.data && {
-        groups: [...groups.data].sort(byName),
+        groups: [...groups.data].sort(ownFirst),
         servers: servers.data
           .map(server => ({ ...server, flags: flagsOf(server, readAtMs) }))
           .sort(byName),

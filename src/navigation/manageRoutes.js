@@ -13,16 +13,16 @@ export const manageTabs = [
   {
     name: 'Servers',
     component: ServersScreen,
-    icon: 'server',
+    icon: 'server-outline',
     options: { headerRight: () => createElement(NewGroupButton) },
   },
   {
     name: 'Logs',
     component: LogsScreen,
-    icon: 'text-box',
+    icon: 'text-box-outline',
     options: { headerRight: () => createElement(RefreshLogsButton) },
   },
-  { name: 'Settings', component: SettingsScreen, icon: 'cog' },
+  { name: 'Settings', component: SettingsScreen, icon: 'cog-outline' },
 ];
 
 export const manageRoutes = [

@@ -26,7 +26,7 @@ function Logs({ remote, ...list }) {
                 title={`Stale: saved ${dateAndTime(remote.loadedAt)}`}
                 message={
                   offline
-                    ? 'No connection. Newer logins are missing.'
+                    ? 'No connection. Newer logins may be missing.'
                     : remote.error.message
                 }
               />
@@ -75,9 +75,7 @@ export default function LogsScreen() {
   const [filters, setFilters] = useState({});
   return (
     <Screen scroll={false}>
-      <ListTools>
-        <LogFilters filters={filters} onChange={setFilters} />
-      </ListTools>
+      <LogFilters filters={filters} onChange={setFilters} />
       {Object.keys(filters).length === 0 ? (
         <AllLogs />
       ) : (

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useTheme } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../theme/metrics.js';
 import Icon from '../Icon.jsx';
@@ -9,26 +9,27 @@ import ModeBadge from './ModeBadge.jsx';
 
 /** Stands above a group's servers, and opens the group. */
 export default function GroupHead({ group }) {
+  const { colors } = useTheme();
   const navigation = useNavigation();
+  const isOwn = group.role === 'owner';
   return (
     <View style={styles.spacing}>
       <Touchable
         onPress={() => navigation.navigate('Group', { id: group.id })}
-        style={styles.head}
+        pressedStyle={{ backgroundColor: colors.border }}
+        style={[styles.head, { backgroundColor: colors.surface }]}
       >
-        <Icon
-          name={
-            group.role === 'owner' ? 'folder-outline' : 'folder-account-outline'
-          }
-        />
+        <Icon name={isOwn ? 'folder-outline' : 'folder-account-outline'} />
         <View style={styles.lines}>
-          <Text variant="heading">{group.name}</Text>
-          <View style={styles.summary}>
-            <ModeBadge mode={group.mode} />
-            <Text variant="detail" style={styles.words}>
-              {groupSummary(group)}
+          <View style={styles.top}>
+            <Text variant="heading" style={styles.name}>
+              {group.name}
             </Text>
+            <ModeBadge mode={group.mode} />
           </View>
+          <Text variant="detail" numberOfLines={2}>
+            {groupSummary(group)}
+          </Text>
         </View>
         <Icon name="chevron-right" tone="outline" />
       </Touchable>
@@ -37,21 +38,21 @@ export default function GroupHead({ group }) {
 }
 
 const styles = StyleSheet.create({
-  spacing: { paddingTop: 8, marginHorizontal: -GUTTER },
+  spacing: { paddingTop: 12, marginHorizontal: -GUTTER },
   head: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 12,
     paddingHorizontal: GUTTER,
-    paddingTop: 12,
-    paddingBottom: 8,
+    paddingVertical: 12,
   },
-  lines: { flex: 1, gap: 4 },
-  summary: {
+  lines: { flex: 1, gap: 2 },
+  top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
-    rowGap: 4,
+    rowGap: 2,
   },
-  words: { flexShrink: 1, maxWidth: '100%' },
+  name: { maxWidth: '100%' },
 });

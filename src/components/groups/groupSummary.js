@@ -6,7 +6,8 @@ export default function groupSummary({
   serverCount,
   memberCount,
 }) {
-  const servers = countOf(serverCount, 'server');
+  const servers =
+    serverCount > 0 ? countOf(serverCount, 'server') : 'No servers';
   if (role !== 'owner') {
     return `${servers} · shared by ${ownerEmail}`;
   }

@@ -34,7 +34,7 @@ export default function FilterChip({ name, chosen, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: 200 },
   pressed: { opacity: 0.6 },
   chip: {
     flexDirection: 'row',

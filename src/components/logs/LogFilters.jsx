@@ -1,12 +1,13 @@
 import { format, isSameDay, isThisYear } from 'date-fns';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { optionsFrom } from '../../data/groupTerms.js';
 import { OUTCOMES } from '../../data/outcomes.js';
 import useFleet from '../../hooks/useFleet.js';
 import { openSheet } from '../../stores/useSheetStore.js';
+import { GUTTER } from '../../theme/metrics.js';
 import untrusted from '../../utils/untrusted.js';
-import Button from '../Button.jsx';
-import pick from '../sheets/pick.jsx';
+import IconButton from '../IconButton.jsx';
+import choose from '../sheets/choose.jsx';
 import DateRangeSheet from './DateRangeSheet.jsx';
 import FilterChip from './FilterChip.jsx';
 
@@ -26,7 +27,7 @@ function OptionFilter({ name, allLabel, options, selected = null, onPick }) {
 
   async function ask() {
     const all = { value: null, label: allLabel };
-    const value = await pick({
+    const value = await choose({
       title: name,
       options: [all, ...options],
       selected,
@@ -49,9 +50,12 @@ function OptionFilter({ name, allLabel, options, selected = null, onPick }) {
 export default function LogFilters({ filters, onChange }) {
   const { groups = [], servers = [] } = useFleet().data ?? {};
   const { groupId, serverId, status, from, to } = filters;
-  const inGroup = servers.filter(
-    server => !groupId || server.groupId === groupId,
-  );
+  const serverOptions = servers
+    .filter(server => !groupId || server.groupId === groupId)
+    .map(server => ({
+      ...asOption(server),
+      detail: groups.find(({ id }) => id === server.groupId)?.name,
+    }));
 
   function change(changes) {
     const entries = Object.entries({ ...filters, ...changes });
@@ -66,7 +70,19 @@ export default function LogFilters({ filters, onChange }) {
   }
 
   return (
-    <View style={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      {Object.keys(filters).length > 0 && (
+        <IconButton
+          icon="filter-remove-outline"
+          label="Clear filters"
+          onPress={() => onChange({})}
+        />
+      )}
       <OptionFilter
         name="Group"
         allLabel="All groups"
@@ -77,7 +93,7 @@ export default function LogFilters({ filters, onChange }) {
       <OptionFilter
         name="Server"
         allLabel="All servers"
-        options={inGroup.map(asOption)}
+        options={serverOptions}
         selected={serverId}
         onPick={id => change({ serverId: id })}
       />
@@ -93,18 +109,11 @@ export default function LogFilters({ filters, onChange }) {
         chosen={rangeLabel(filters)}
         onPress={askForDates}
       />
-      {Object.keys(filters).length > 0 && (
-        <Button
-          kind="plain"
-          title="Clear"
-          label="Clear filters"
-          onPress={() => onChange({})}
-        />
-      )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 4 },
 });

@@ -38,7 +38,7 @@ export default function LogRow({ login }) {
         <Icon name={icon} tone={tone} />
         <View style={styles.lines}>
           <View style={styles.top}>
-            <Text mono style={styles.name}>
+            <Text mono numberOfLines={2} style={styles.name}>
               {loginName(login)}
             </Text>
             <Text variant="detail" style={styles.time}>

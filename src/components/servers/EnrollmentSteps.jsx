@@ -8,6 +8,9 @@ import CopyableCode from '../CopyableCode.jsx';
 import Step from './Step.jsx';
 import SwitchOnStep from './SwitchOnStep.jsx';
 
+// A line that broke after a flag's dash would be typed with a space there.
+const withWholeFlags = command => command.replaceAll(' -', ' -\u2060');
+
 export default function EnrollmentSteps() {
   const baseUrl = useSessionStore(session => session.baseUrl ?? '');
   return (
@@ -17,7 +20,12 @@ export default function EnrollmentSteps() {
         title="Install the gate"
         detail="On the server, as root, in a copy of Shellnod’s source:"
       >
-        <CopyableCode small label="Build command" code={BUILD_GATE} />
+        <CopyableCode
+          small
+          label="Build command"
+          code={withWholeFlags(BUILD_GATE)}
+          copyText={BUILD_GATE}
+        />
         <CopyableCode small label="Install command" code={INSTALL_GATE} />
       </Step>
       <Step

@@ -13,7 +13,6 @@ export default function ServerRow({ server, group }) {
   const row = (
     <Row
       mono
-      icon="server-outline"
       title={untrusted(server.name)}
       detail={`Last contact ${timeAgo(server.lastContactAt)}`}
       onPress={() => navigation.navigate('Server', { id: server.id })}

@@ -8,7 +8,7 @@ import untrusted from '../../utils/untrusted.js';
 import { createGroup } from '../groups/groupActions.js';
 import { saveChange, saveIfConfirmed } from '../groups/saveChange.js';
 import askForText from '../sheets/askForText.jsx';
-import pick from '../sheets/pick.jsx';
+import choose from '../sheets/choose.jsx';
 
 const takesServers = group => may(group.role, 'manageServers');
 
@@ -18,17 +18,17 @@ const asOption = ({ id, name, mode, serverCount }) => ({
   detail: `${MODE_TERMS[mode].label} · ${countOf(serverCount, 'server')}`,
 });
 
-const pickOrCreateGroup = (title, groups) =>
+const chooseOrCreateGroup = (title, groups) =>
   groups.length === 0
     ? createGroup()
-    : pick({ title, options: groups.map(asOption) });
+    : choose({ title, options: groups.map(asOption) });
 
 /** Resolves to the id of the group that a new server should join. */
 export async function groupForNewServer(groups) {
   const own = groups.filter(takesServers);
   return own.length === 1
     ? own[0].id
-    : pickOrCreateGroup('Add to which group?', own);
+    : chooseOrCreateGroup('Add to which group?', own);
 }
 
 export const renameServer = ({ id, name }) =>
@@ -44,7 +44,7 @@ export async function moveServer(server, groups) {
   const others = groups.filter(
     group => takesServers(group) && group.id !== server.groupId,
   );
-  const groupId = await pickOrCreateGroup('Move to which group?', others);
+  const groupId = await chooseOrCreateGroup('Move to which group?', others);
   if (groupId) {
     const move = password =>
       world.api.updateServer(server.id, { groupId, password });

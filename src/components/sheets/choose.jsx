@@ -1,36 +1,63 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { openSheet } from '../../stores/useSheetStore.js';
+import matchesSearch from '../../utils/matchesSearch.js';
 import Button from '../Button.jsx';
 import Icon from '../Icon.jsx';
 import Row from '../Row.jsx';
+import SearchField, { WORTH_SEARCHING } from '../SearchField.jsx';
+import Text from '../Text.jsx';
 import Sheet from './Sheet.jsx';
 
-function Menu({ title, message, options, selected, close }) {
+const MOST_SHOWN = 50;
+
+function Menu({ title, options, selected, close }) {
+  const [search, setSearch] = useState('');
+  const isLong = options.length >= WORTH_SEARCHING;
+  const matches = options.filter(({ label, detail }) =>
+    matchesSearch(search, label, detail),
+  );
+  const leftOut = matches.length - MOST_SHOWN;
   return (
     <Sheet
       title={title}
-      message={message}
+      style={isLong && styles.long}
       footer={<Button kind="outline" title="Cancel" onPress={close} />}
     >
+      {isLong && (
+        <SearchField label="Search" value={search} onChange={setSearch} />
+      )}
       <View>
-        {options.map(({ value, label, detail, icon, destructive }, index) => (
+        {matches.slice(0, MOST_SHOWN).map(({ value, label, detail, icon }) => (
           <Row
-            key={index}
+            key={value}
             title={label}
             detail={detail}
             icon={icon}
-            tone={destructive ? 'danger' : undefined}
-            accessibilityState={{ selected: value === selected }}
+            label={value === selected ? `${label}, selected` : undefined}
             trailing={value === selected && <Icon name="check" />}
             onPress={() => close(value)}
           />
         ))}
       </View>
+      {matches.length === 0 && (
+        <Text variant="detail" center>
+          Nothing has that name.
+        </Text>
+      )}
+      {leftOut > 0 && (
+        <Text variant="detail" center>
+          Search to find the other {leftOut}.
+        </Text>
+      )}
     </Sheet>
   );
 }
 
-/** An action sheet. Resolves to the chosen option's value, or to undefined. */
+/** A menu of any length. Resolves to the chosen option's value, or to undefined. */
 export default function choose(menu) {
   return openSheet(Menu, menu);
 }
+
+// One height, so that the search field stays put while the matches thin out.
+const styles = StyleSheet.create({ long: { height: 680 } });

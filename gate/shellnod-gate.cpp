@@ -2948,7 +2948,7 @@ class Attempt {
   Outcome run() {
     while (!outcome_) step();
     // Also ends the prompt's line, for programs that read the terminal line by line.
-    if (greeted_ && prompt_.isOpen() && outcome_->admits()) prompt_.tell("approved");
+    if (codesOffered_ && prompt_.isOpen() && outcome_->admits()) prompt_.tell("approved");
     return *outcome_;
   }
 
@@ -2979,7 +2979,11 @@ class Attempt {
     }
     const bool worthSaying = reported_ || (reach_ == Reach::kCutOff && prompt_.isOpen());
     if (promptDue_ || !worthSaying) return;
-    if (!std::exchange(greeted_, true)) greet();
+    if (reported_ && !crowdedOut_ && !std::exchange(referenceShown_, true)) {
+      prompt_.tell("open the app on your phone and approve reference " +
+                   codes::referenceOf(login_.id));
+    }
+    if (!std::exchange(codesOffered_, true)) offerCodes();
     prompt_.showTimeLeft(left());
     if (const auto line = prompt_.takeLine()) takeCode(codes::clean(*line));
   }
@@ -3045,8 +3049,7 @@ class Attempt {
     return reach_ == Reach::kCutOff && !reported_ && !mayTakeCode() && elapsed() >= kRestartGraceMs;
   }
 
-  void greet() const {
-    say("open the app on your phone and approve reference " + codes::referenceOf(login_.id));
+  void offerCodes() const {
     if (prompt_.isOpen()) {
       say("for an offline code, use challenge " + challenge_.substr(0, 3) + " " +
           challenge_.substr(3) + " (window " + to_string(service_.state().windowSec) + " s)");
@@ -3079,7 +3082,7 @@ class Attempt {
       if (codes::isResponse(code)) return takeResponse(code);
       if (codes::isEmergencyKey(code)) return takeKey(code);
       if (code.empty()) return;
-      throw Refusal("type the 8-digit response or a 10-character emergency key, not a password");
+      throw Refusal("type the 8-digit response or an emergency key, not a password");
     } catch (const Refusal &problem) {
       if (!outcome_) prompt_.tell(problem.what());
     }
@@ -3157,7 +3160,8 @@ class Attempt {
   bool reported_ = false;
   bool crowdedOut_ = false;
   bool promptDue_ = login_.hasTerminal;
-  bool greeted_ = false;
+  bool referenceShown_ = false;
+  bool codesOffered_ = false;
   int responseTries_ = kResponseTries;
   int64_t nextCall_ = 0;
   int64_t nextKey_ = 0;

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-const STACK_ABOVE_FONT_SCALE = 1.35;
+const STACK_ABOVE_FONT_SCALE = 1.25;
 
 /** Buttons side by side at equal width, or stacked when the text is large. */
 export default function ButtonPair({ children }) {

@@ -7,6 +7,8 @@ export default function Icon({ name, size = 22, tone = 'primary' }) {
   return (
     <MaterialDesignIcons
       aria-hidden
+      allowFontScaling
+      maxFontSizeMultiplier={1.3}
       name={name}
       size={size}
       color={colors[tone]}

@@ -26,7 +26,7 @@ export default function Header({ back, navigation, options, route }) {
             onPress={() => navigation.goBack()}
           />
         )}
-        <View style={styles.title}>
+        <View style={[styles.title, back && styles.besideBack]}>
           {title !== '' && (
             <Text variant={back ? 'heading' : 'title'}>{title}</Text>
           )}
@@ -40,9 +40,11 @@ export default function Header({ back, navigation, options, route }) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     minHeight: 60,
     paddingHorizontal: GUTTER / 2,
   },
-  title: { flex: 1, paddingHorizontal: GUTTER / 2 },
+  title: { flexGrow: 1, paddingHorizontal: GUTTER / 2, paddingVertical: 4 },
+  besideBack: { flexBasis: 0 },
 });

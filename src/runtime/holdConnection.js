@@ -1,5 +1,5 @@
 import { world } from '../services/world.js';
-import { reread, rereadAll } from '../stores/freshness.js';
+import { reread, rereadAll, rereadFailed } from '../stores/freshness.js';
 import { ageOf, syncClock } from '../stores/useClockStore.js';
 import useConnectionStore, {
   setOffline,
@@ -15,7 +15,6 @@ export default function holdConnection(target) {
   const { socket, connectivity } = world;
   let isOpen = false;
   let hasNetwork = null;
-  let wasOffline = false;
 
   function catchUp() {
     socket.wake();
@@ -56,12 +55,11 @@ export default function holdConnection(target) {
 
   function poll() {
     const { offline } = useConnectionStore.getState();
-    if (wasOffline && !offline) {
-      catchUp();
-    } else if (hasNetwork !== false && (offline || !isOpen)) {
+    if (isOpen && !offline) {
+      rereadFailed();
+    } else if (hasNetwork !== false) {
       reread('requests');
     }
-    wasOffline = offline;
   }
 
   const polling = setInterval(poll, POLL_MS);

@@ -1,8 +1,6 @@
 /** Which remote stores are in use, so that only those are read again. */
 const watches = new Set();
 
-const watchedStores = () => [...new Set([...watches].map(each => each.store))];
-
 const refresh = store => store.getState().refresh();
 
 /** Reads a store now, and after each change until the result is called. */
@@ -15,10 +13,21 @@ export function keepFresh(store) {
   };
 }
 
-export function reread(...subjects) {
-  const isOutdated = store =>
-    store.getState().subjects.some(subject => subjects.includes(subject));
-  return Promise.all(watchedStores().filter(isOutdated).map(refresh));
+function rereadIf(isOutdated) {
+  const stores = new Set([...watches].map(watch => watch.store));
+  return Promise.all(
+    [...stores].filter(store => isOutdated(store.getState())).map(refresh),
+  );
 }
 
-export const rereadAll = () => Promise.all(watchedStores().map(refresh));
+export const reread = (...changed) =>
+  rereadIf(({ subjects }) => subjects.some(each => changed.includes(each)));
+
+export const rereadAll = () => rereadIf(() => true);
+
+/** A refusal would only be repeated, so this retries outages alone. */
+export const rereadFailed = () =>
+  rereadIf(
+    ({ error, loading }) =>
+      !loading && (error?.code === 'offline' || error?.status >= 500),
+  );

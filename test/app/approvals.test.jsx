@@ -165,7 +165,7 @@ describe('a new request', () => {
     await raise(world);
     await pass(1_000);
     await raise(world, { unixUser: 'root' });
-    expect(risenSheet()).toHaveTextContent(/deploy@web-1.*1 more waiting/);
+    expect(risenSheet()).toHaveTextContent(/1 more waiting.*deploy@web-1/);
   });
 
   test('stays listed after Later, and only the next one rises', async () => {

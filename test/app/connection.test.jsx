@@ -159,6 +159,19 @@ describe('failures', () => {
     expect(heading('Approved')).toBeVisible();
   });
 
+  test('a read that met an outage is repeated without being asked', async () => {
+    const world = await renderApp();
+    world.api.simulate.failNext('listServers', {
+      status: 503,
+      code: 'unavailable',
+    });
+    await outside(() => world.service.addServer());
+    expect(button('Go to Servers')).toBeVisible();
+
+    await pass(4_000);
+    expect(screen.queryByText('Go to Servers')).toBeNull();
+  });
+
   test('a refusal shows the service’s own message', async () => {
     const { world } = await reviewRequest();
     const message = 'The decision is not valid.';

@@ -1,0 +1,24 @@
+const withHost =
+  'Log in from another terminal:\n\n  ssh -F .dev/ssh_config demo';
+
+const withoutHost = problem => `\
+There is no demo sshd. ${problem}
+Simulate a login from another terminal:
+
+  node dev/simulateLogin.js`;
+
+export const summary = ({ demo, mailUrl, hostProblem }) => `
+Shellnod is running. Ctrl-C stops it.
+
+  App         ${demo.appUrl}
+  Mail inbox  ${mailUrl}
+  Service     ${demo.apiUrl}
+
+Sign in to the app with the test login, then with the code from the inbox:
+
+  E-mail      ${demo.email}
+  Password    ${demo.password}
+  Keys        in .dev/demo.json, new at each start
+
+${hostProblem ? withoutHost(hostProblem) : withHost}
+`;

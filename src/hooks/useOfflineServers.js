@@ -6,7 +6,7 @@ import untrusted from '../utils/untrusted.js';
 
 const describe = ({ id, name, hostname }, group) => ({
   id,
-  name,
+  name: untrusted(name),
   whereabouts: [group?.name, hostname !== name && hostname]
     .filter(Boolean)
     .map(each => untrusted(each))

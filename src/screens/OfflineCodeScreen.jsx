@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import EmptyState from '../components/EmptyState.jsx';
 import OfflineCodeForm from '../components/offline/OfflineCodeForm.jsx';
-import ServerPickerSheet from '../components/offline/ServerPickerSheet.jsx';
 import Row from '../components/Row.jsx';
 import Screen from '../components/Screen.jsx';
+import choose from '../components/sheets/choose.jsx';
 import Text from '../components/Text.jsx';
 import useOfflineServers from '../hooks/useOfflineServers.js';
 import useSessionStore from '../stores/useSessionStore.js';
-import { openSheet } from '../stores/useSheetStore.js';
-import untrusted from '../utils/untrusted.js';
+
+const asOption = ({ id, name, whereabouts }) => ({ value: id, label: name, detail: whereabouts });
 
 export default function OfflineCodeScreen({ route }) {
   const hasSecret = useSessionStore(session => Boolean(session.offlineSecret));
@@ -20,8 +20,8 @@ export default function OfflineCodeScreen({ route }) {
       : servers.find(({ id }) => id === selectedId);
 
   async function chooseServer() {
-    const props = { title: 'Which server?', servers, selectedId: server?.id };
-    setSelectedId((await openSheet(ServerPickerSheet, props)) ?? selectedId);
+    const menu = { title: 'Which server?', options: servers.map(asOption), selected: server?.id };
+    setSelectedId((await choose(menu)) ?? selectedId);
   }
 
   if (!hasSecret || servers.length === 0) {
@@ -40,10 +40,10 @@ export default function OfflineCodeScreen({ route }) {
       <Row
         icon="server"
         tone={server ? undefined : 'primary'}
-        title={server ? untrusted(server.name) : 'Choose the server'}
+        title={server ? server.name : 'Choose the server'}
         detail={server ? server.whereabouts : 'Each has its own responses.'}
         label={
-          server ? `Server: ${untrusted(server.name)}` : 'Choose the server'
+          server ? `Server: ${server.name}` : 'Choose the server'
         }
         onPress={chooseServer}
       />

@@ -17,6 +17,8 @@ export const prepareAppBuild = () =>
     jsx: 'automatic',
     logLevel: 'error',
     alias: { 'react-native': 'react-native-web' },
+    // A library's CommonJS build would hide its default export from our modules.
+    mainFields: ['browser', 'module', 'main'],
     // Libraries ship `.web` twins of their files, and JSX in `.js` files.
     resolveExtensions: [
       ...EXTENSIONS.map(extension => `.web${extension}`),

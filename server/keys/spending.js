@@ -15,7 +15,7 @@ async function alertOwner(tx, { account_id: accountId, state, first }, use) {
   const { unused } = await summarizeKeys(tx, accountId);
   const key = state === 'recovery' ? 'A recovery key' : 'An emergency key';
   const used = first ? 'was used' : 'was used again';
-  const why = first ? '' : ' That server had not learnt that it was spent.';
+  const why = first ? '' : ' The logs show whether that login got in.';
   await alertAccount(
     tx,
     { accountId },

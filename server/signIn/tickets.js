@@ -64,7 +64,7 @@ export async function issueTicket(context, network, { isDecoy, ...facts }) {
 }
 
 /** The earlier code stays good unless the new one has gone out. */
-export async function resendCode(context, network, ticket) {
+export async function resendCode(context, network, { ticket }) {
   const { db, vault, clock } = context;
   const row = await db.row`
     SELECT * FROM tickets

@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv6 } from 'node:net';
 import ipaddr from 'ipaddr.js';
 
 const UNKNOWN = 'unknown';
@@ -16,7 +16,11 @@ export function parseAddress(sent) {
   if (!isIP(bare)) {
     return undefined;
   }
-  const address = ipaddr.process(bare);
+  // The library would read `::1.2.3.4` as `::ffff:1.2.3.4`, another address.
+  const undotted = isIPv6(bare)
+    ? new URL(`x://[${bare}]`).host.slice(1, -1)
+    : bare;
+  const address = ipaddr.process(undotted);
   return {
     text: address.toString() + zone,
     isLocal: LOCAL_RANGES.includes(address.range()),

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import {
   assertHas,
   callAsGate,
-  eventually,
+  waitUntil,
   freshEmail,
   serviceForThisFile,
   times,
@@ -59,7 +59,7 @@ test('one HTTP/1.0 connection carries several requests, with any bytes in a name
       `Content-Length: ${body.length}`,
     ];
     socket.write(`${head.join('\r\n')}\r\n\r\n${body}`, 'latin1');
-    await eventually(() =>
+    await waitUntil(() =>
       assert.equal(received.match(/status=pending/g)?.length, count),
     );
   }

@@ -4,7 +4,7 @@ import {
   approvedLogin,
   assertHas,
   bodyOf,
-  eventually,
+  waitUntil,
   freshEmail,
   refused,
   serviceForThisFile,
@@ -48,7 +48,7 @@ test('a group can be deleted once it is empty, and its log goes with it', async 
   await phone.post(`/v1/servers/${gate.serverId}/remove`);
   await bodyOf(remove());
   assert.deepEqual(await phone.get('/v1/groups'), { groups: [] });
-  await eventually(async () => {
+  await waitUntil(async () => {
     const { rowCount } = await service.pool.query(
       'SELECT FROM logins WHERE id = $1',
       [id],

@@ -7,7 +7,7 @@ import {
   assertHas,
   bodyOf,
   CLIENT_ADDRESS,
-  eventually,
+  waitUntil,
   logEntry,
   refused,
   serviceForThisFile,
@@ -116,7 +116,7 @@ test(
       phone.deviceId,
       second.deviceId,
     ];
-    await eventually(async () =>
+    await waitUntil(async () =>
       assertAbsent(await service.dump(), [
         ...traces,
         phone.groupId,

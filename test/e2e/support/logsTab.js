@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { eventually } from '../../support/eventually.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 // The list recycles its rows, so their order in the page says nothing.
 const textsFromTheTop = rows =>
@@ -37,7 +37,7 @@ export async function waitForLogRow(
     device && ` · ${device}`,
   ].filter(Boolean);
   await openLogs(page);
-  return eventually(async () => {
+  return waitUntil(async () => {
     const rows = await drawnRows(page);
     const row = rows.find(text => wanted.every(part => text.includes(part)));
     assert.ok(row, `No log row has “${wanted}” among:\n${rows.join('\n')}`);

@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { after } from 'node:test';
 import { CHALLENGE, drawCode } from '../../../common/codes.js';
 import { runProgram } from '../../../dev/program.js';
-import { eventually } from '../../support/eventually.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { startService } from '../../support/service.js';
 
 export { DEVICE, freshEmail, PASSWORD } from '../../support/service/client.js';
@@ -13,7 +13,7 @@ export {
   logEntry,
 } from '../../support/service/gateClient.js';
 export { bodyOf, refused } from '../../support/service/http.js';
-export { eventually };
+export { waitUntil };
 
 export const OTHER_ADDRESS = '198.51.100.9';
 
@@ -53,7 +53,7 @@ export async function serviceForThisFile(options) {
 
     /** The mails with a matching subject, once no more are on their way. */
     async mailsTo({ email }, subject) {
-      await eventually(async () => {
+      await waitUntil(async () => {
         const { rowCount } = await service.pool.query('SELECT FROM outbox');
         assert.equal(rowCount, 0);
       });

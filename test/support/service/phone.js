@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { offlineResponse, windowNumber } from '../../../common/offlineCode.js';
 import { hmacHex } from '../../../server/sealing/secrets.js';
-import { eventually } from '../eventually.js';
+import { waitUntil } from '../waitUntil.js';
 import { actAsGate, callAsGate } from './gateClient.js';
 import { bodyOf } from './http.js';
 import { openSocket } from './socket.js';
@@ -45,7 +45,7 @@ export async function actAsPhone(client, session) {
 
     /** The oldest waiting login, once there is one. */
     nextRequest: () =>
-      eventually(async () => {
+      waitUntil(async () => {
         const { requests } = await get('/v1/requests');
         return requests[0] ?? assert.fail('No login waits.');
       }),

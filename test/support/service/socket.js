@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import WebSocket from 'ws';
-import { eventually } from '../eventually.js';
+import { waitUntil } from '../waitUntil.js';
 
 /** A socket that keeps every message, and has not said hello yet. */
 export async function connectSocket({ url, ca }) {
@@ -15,7 +15,7 @@ export async function connectSocket({ url, ca }) {
   ws.on('error', () => {});
 
   const waitFor = predicate =>
-    eventually(
+    waitUntil(
       () => messages.find(predicate) ?? assert.fail('No such message.'),
     );
 

@@ -1,7 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Repeats `check` until it stops throwing, and returns what it returned. */
-export async function eventually(check, { timeoutMs = 20_000 } = {}) {
+/**
+ * Polls `check` until it does not throw, and returns its result. Rethrows its
+ * last error after `timeoutMs`.
+ */
+export async function waitUntil(check, { timeoutMs = 20_000 } = {}) {
   const deadline = performance.now() + timeoutMs;
   for (;;) {
     try {

@@ -1,12 +1,11 @@
 import { cleanCode } from '../../common/codes.js';
-import { TRUST_LIFETIME_SEC } from '../../common/limits.js';
 import {
   accountOf,
   addAccount,
   addDevice,
   revoke,
 } from './service/accounts.js';
-import { addGroup } from './service/groups.js';
+import { addGroup, addTrust } from './service/groups.js';
 import { draftKeys, spendKey } from './service/keys.js';
 import { addLogin, changeLogin } from './service/logins.js';
 import { addMember } from './service/members.js';
@@ -51,19 +50,7 @@ export function createFakeService() {
 
     addMember: (groupId, fields) => addMember(state, groupId, fields),
 
-    addTrust(groupId, fields) {
-      const trust = {
-        id: newId(),
-        address: '203.0.113.7',
-        serverId: null,
-        serverName: null,
-        approvedByModel: 'iPhone 16',
-        expiresAt: state.now(TRUST_LIFETIME_SEC),
-        ...fields,
-      };
-      state.trusted.push({ groupId, trust });
-      state.changed(groupId, 'groups');
-    },
+    addTrust: (groupId, fields) => addTrust(state, groupId, fields),
 
     addServer: fields =>
       addServer(state, {

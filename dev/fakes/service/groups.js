@@ -3,7 +3,10 @@ import {
   groupNameProblem,
   offlineWindowProblem,
 } from '../../../common/inputRules.js';
-import { OFFLINE_WINDOW_SEC } from '../../../common/limits.js';
+import {
+  OFFLINE_WINDOW_SEC,
+  TRUST_LIFETIME_SEC,
+} from '../../../common/limits.js';
 import { weakens } from '../../../common/permissions.js';
 import {
   check,
@@ -17,11 +20,16 @@ import { newId } from './state.js';
 
 const within = (rows, id) => rows.filter(row => row.groupId === id);
 
+const membersOf = (caller, id) =>
+  within(caller.state.members, id).map(member => showMember(caller, member));
+
 const showGroup = (caller, group) => ({
   ...group,
   role: membership(caller, group.id).role,
   serverCount: within(caller.state.servers, group.id).length,
-  memberCount: within(caller.state.members, group.id).length,
+  memberCount: membersOf(caller, group.id).filter(
+    ({ status }) => status === 'active',
+  ).length,
 });
 
 export function addGroup(state, fields) {
@@ -37,18 +45,31 @@ export function addGroup(state, fields) {
   return group;
 }
 
+export function addTrust(state, groupId, fields) {
+  const trust = {
+    id: newId(),
+    address: '203.0.113.7',
+    serverId: null,
+    serverName: null,
+    approvedByModel: 'iPhone 16',
+    expiresAt: state.now(TRUST_LIFETIME_SEC),
+    ...fields,
+  };
+  state.trusted.push({ groupId, trust });
+  state.changed(groupId, 'groups');
+}
+
 export const groupCalls = {
   listGroups: caller => ({
     groups: caller.state.groups
       .filter(group => membership(caller, group.id))
-      .map(group => showGroup(caller, group)),
+      .map(group => showGroup(caller, group))
+      .sort((a, b) => (b.role === 'owner') - (a.role === 'owner')),
   }),
 
   getGroup: (caller, id) => ({
     group: showGroup(caller, groupFor(caller, id)),
-    members: within(caller.state.members, id).map(member =>
-      showMember(caller, member),
-    ),
+    members: membersOf(caller, id),
     trusted: within(caller.state.trusted, id).map(({ trust }) => trust),
   }),
 

@@ -1,6 +1,7 @@
 import { referenceOf } from '../../../common/codes.js';
 import { dateRangeProblem } from '../../../common/inputRules.js';
 import { REQUEST_LIFETIME_SEC } from '../../../common/limits.js';
+import { addTrust } from './groups.js';
 import { check, found, membership, refuse } from './guards.js';
 import { byId, newId } from './state.js';
 
@@ -60,6 +61,23 @@ export function addLogin(state, server, { id = newId(), ...fields }) {
   return changeLogin(state, id, fields);
 }
 
+function settle({ state, device }, { id, groupId, sourceIp }, status) {
+  changeLogin(state, id, {
+    status,
+    method: 'push',
+    decidedAt: state.now(),
+    decidedDeviceId: device.id,
+    decidedDeviceModel: device.model,
+  });
+  const { mode } = byId(state.groups, groupId);
+  if (status === 'approved' && mode === 'permissive') {
+    addTrust(state, groupId, {
+      address: sourceIp,
+      approvedByModel: device.model,
+    });
+  }
+}
+
 const getRequest = (caller, id) => ({
   request: found(byId(loginsOf(caller), id)),
   now: caller.state.now(),
@@ -74,20 +92,13 @@ export const loginCalls = {
   }),
 
   decide(caller, id, { decision }) {
-    const { state, device } = caller;
     const { request } = getRequest(caller, id);
     const status = STATUS_AFTER[decision];
     if (request.status === 'pending') {
-      changeLogin(state, id, {
-        status,
-        method: 'push',
-        decidedAt: state.now(),
-        decidedDeviceId: device.id,
-        decidedDeviceModel: device.model,
-      });
+      settle(caller, request, status);
     } else if (
       request.status !== status ||
-      request.decidedDeviceId !== device.id
+      request.decidedDeviceId !== caller.device.id
     ) {
       const message = request.decidedDeviceModel
         ? `Already decided by ${request.decidedDeviceModel}`

@@ -22,6 +22,15 @@ body {
   height: 100%;
 }
 
+/*
+ * As on a phone, a hidden screen keeps its size. A list whose rows all measured
+ * zero would draw every one of them, and lose its place.
+ */
+#phone [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @media (min-width: 600px) {
   html {
     display: grid;

@@ -1,4 +1,4 @@
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect, Svg } from 'react-native-svg';
 import { MARK_COLORS } from '../theme/themes.js';
 
 /** A shell prompt whose cursor is a tick. */

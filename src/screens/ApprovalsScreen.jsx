@@ -53,12 +53,6 @@ export default function ApprovalsScreen({ navigation }) {
               // A row that has moved is mounted anew, and ignores taps again.
               key={[request.id, place, offline].join()}
               request={request}
-              onPress={() =>
-                navigation.navigate('Request', {
-                  id: request.id,
-                  prompted: true,
-                })
-              }
             />
           ))}
         </View>

@@ -8,7 +8,11 @@ import Text from '../components/Text.jsx';
 import useOfflineServers from '../hooks/useOfflineServers.js';
 import useSessionStore from '../stores/useSessionStore.js';
 
-const asOption = ({ id, name, whereabouts }) => ({ value: id, label: name, detail: whereabouts });
+const asOption = ({ id, name, whereabouts }) => ({
+  value: id,
+  label: name,
+  detail: whereabouts,
+});
 
 export default function OfflineCodeScreen({ route }) {
   const hasSecret = useSessionStore(session => Boolean(session.offlineSecret));
@@ -20,7 +24,11 @@ export default function OfflineCodeScreen({ route }) {
       : servers.find(({ id }) => id === selectedId);
 
   async function chooseServer() {
-    const menu = { title: 'Which server?', options: servers.map(asOption), selected: server?.id };
+    const menu = {
+      title: 'Which server?',
+      options: servers.map(asOption),
+      selected: server?.id,
+    };
     setSelectedId((await choose(menu)) ?? selectedId);
   }
 
@@ -42,9 +50,7 @@ export default function OfflineCodeScreen({ route }) {
         tone={server ? undefined : 'primary'}
         title={server ? server.name : 'Choose the server'}
         detail={server ? server.whereabouts : 'Each has its own responses.'}
-        label={
-          server ? `Server: ${server.name}` : 'Choose the server'
-        }
+        label={server ? `Server: ${server.name}` : 'Choose the server'}
         onPress={chooseServer}
       />
       <OfflineCodeForm server={server} />

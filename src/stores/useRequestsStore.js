@@ -6,7 +6,11 @@ const MAX_ENDED_KEPT = 200;
 
 export const hasTimeLeft = request =>
   Date.parse(request.expiresAt) > serviceNow();
-const oldestFirst = (a, b) => a.createdAt.localeCompare(b.createdAt);
+
+// Silenced ones go last, so that a flood neither buries nor moves the rest.
+const listOrder = (a, b) =>
+  a.quiet - b.quiet || a.createdAt.localeCompare(b.createdAt);
+
 const holds = (requests, id) => requests.some(each => each.id === id);
 
 /**
@@ -22,7 +26,7 @@ const useRequestsStore = createRemoteStore(
 function setWaiting(requests, ended = useRequestsStore.getState().ended) {
   const waiting = requests
     .filter(each => hasTimeLeft(each) && !holds(ended, each.id))
-    .sort(oldestFirst);
+    .sort(listOrder);
   useRequestsStore.setState({ waiting, ended });
 }
 

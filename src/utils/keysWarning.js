@@ -8,7 +8,7 @@ const NO_KEYS = {
 
 const NOT_ON_PAPER = {
   title: 'Are your newest keys on paper?',
-  message: 'The app closed while it showed them. Test one to be sure.',
+  message: 'Test one to be sure. If it fails, generate a new set.',
   action: 'Test a key',
 };
 

@@ -1,6 +1,6 @@
 // React Native's URL class does not parse, so the parts are matched here.
 const PARTS =
-  /^(?:([a-z][a-z0-9+.-]*):?\/\/)?(\[[0-9a-f:.]+\]|[a-z0-9_-]+(?:\.[a-z0-9_-]+)*)\.?(?::(\d{1,5}))?(\/[\w.~%/-]*)?(?:[?#]\S*)?$/i;
+  /^(?:(https?|[a-z]+(?=:)):?\/\/)?(\[[0-9a-f:.]+\]|[a-z0-9_-]+(?:\.[a-z0-9_-]+)*)\.?(?::(\d{1,5}))?(\/[\w.~%/-]*)?(?:[?#]\S*)?$/i;
 
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 const MAX_PORT = 65535;

@@ -102,6 +102,19 @@ describe('the Approvals tab', () => {
     expect(heading('root@web-1')).toBeVisible();
   });
 
+  test('keeps the admin’s own login on top and tappable through a flood', async () => {
+    const world = await renderApp();
+    const noise = await raise(world, { unixUser: 'root', quiet: true });
+    await pass(1_000);
+    await raise(world);
+    await press('Later');
+
+    await outside(() => world.service.endRequest(noise.id));
+    await raise(world, { unixUser: 'root', quiet: true });
+    expect(requestRows()[0]).toHaveTextContent(/deploy@web-1/);
+    expect(requestRows()[0]).toBeEnabled();
+  });
+
   test('shows none when the app resumes after 121 s, before the service answers', async () => {
     const world = await renderApp();
     await raise(world);

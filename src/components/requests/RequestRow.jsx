@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { REQUEST_LIFETIME_SEC } from '../../../common/limits.js';
 import useArmed from '../../hooks/useArmed.js';
 import { loginName } from '../../utils/loginText.js';
@@ -8,7 +10,8 @@ import Row from '../Row.jsx';
 import Text from '../Text.jsx';
 import RequestBadges from './RequestBadges.jsx';
 
-export default function RequestRow({ request, onPress }) {
+function RequestRow({ request }) {
+  const navigation = useNavigation();
   const armed = useArmed();
   const { createdAt, groupName, ownerEmail } = request;
   const context = [clockTime(createdAt), untrusted(groupName), ownerEmail];
@@ -20,7 +23,9 @@ export default function RequestRow({ request, onPress }) {
         </Text>
       }
       disabled={!armed}
-      onPress={onPress}
+      onPress={() =>
+        navigation.navigate('Request', { id: request.id, prompted: true })
+      }
       trailing={
         <CountdownRing
           expiresAt={request.expiresAt}
@@ -39,3 +44,5 @@ export default function RequestRow({ request, onPress }) {
     </Row>
   );
 }
+
+export default memo(RequestRow);

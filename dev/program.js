@@ -3,6 +3,9 @@ import { EventEmitter, once } from 'node:events';
 
 const WAIT_MS = 30_000;
 
+/** Put before a command, this ends it however the present process ends. */
+export const DIES_WITH_US = ['setpriv', '--pdeathsig', 'TERM'];
+
 /**
  * Starts a program that can be read and typed at. Its input stays open unless
  * `input` is given. `exit` gives `{code, signal, stdout, stderr, output}`.

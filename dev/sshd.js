@@ -12,9 +12,7 @@ import {
   knownHostsLine,
   startSshd,
 } from './openssh.js';
-import { outputOf, startProgram } from './program.js';
-
-const DIES_WITH_US = ['setpriv', '--pdeathsig', 'TERM'];
+import { DIES_WITH_US, outputOf, startProgram } from './program.js';
 
 // Root's sshd wants /run/sshd and records logins in /run and /var/log.
 const WITH_OWN_SYSTEM_FOLDERS = [

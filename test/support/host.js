@@ -5,7 +5,7 @@ import { connect } from 'node:net';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
 import { fileURLToPath } from 'node:url';
-import { outputOf, startProgram } from '../../dev/program.js';
+import { DIES_WITH_US, outputOf, startProgram } from '../../dev/program.js';
 
 const sibling = name => fileURLToPath(new URL(name, import.meta.url));
 const NAMESPACES = ['--mount', '--net', '--uts', '--pid', '--fork'];
@@ -35,14 +35,16 @@ export async function startHost() {
 
   const network = ['nsenter', `--target=${init.pid}`, '--net'];
   const processes = `--pid=/proc/${init.pid}/ns/pid_for_children`;
-  const starter =
-    prefix =>
-    (command, { env, ...options } = {}) =>
-      startProgram([...prefix, ...command], {
-        cwd: dir,
-        env: { ...baseEnv, ...env },
-        ...options,
-      });
+  const programs = [];
+  const starter = entry => (command, options) => {
+    const program = startProgram([...DIES_WITH_US, ...entry, ...command], {
+      cwd: dir,
+      ...options,
+      env: { ...baseEnv, ...options?.env },
+    });
+    programs.push(program);
+    return program;
+  };
 
   /** Starts a program as the host's root. */
   const start = starter([...network, '--mount', '--uts', processes]);
@@ -74,10 +76,10 @@ export async function startHost() {
   }
 
   /** Makes a loopback port of this machine reachable on the host's loopback. */
-  async function expose(port) {
+  async function expose(port, outerPort = port) {
     const server = await listen(port);
-    server.on('connection', inside => {
-      const outside = connect({ host: '127.0.0.1', port, noDelay: true });
+    return server.on('connection', inside => {
+      const outside = connect(outerPort, '127.0.0.1').setNoDelay();
       pipeline(inside.setNoDelay(), outside, inside, () => {});
     });
   }
@@ -85,6 +87,7 @@ export async function startHost() {
   async function close() {
     init.endInput();
     await init.exit;
+    await Promise.all(programs.map(program => program.kill('SIGKILL')));
     await rm(dir, { recursive: true, force: true });
   }
 

@@ -4,4 +4,4 @@ import { createServer } from 'node:net';
 const server = createServer().listen(Number(process.argv[2]), '127.0.0.1', () =>
   process.send('listening', server),
 );
-process.on('disconnect', () => server.close());
+process.on('disconnect', () => process.exit());

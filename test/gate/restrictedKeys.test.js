@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { waitUntil } from '../support/waitUntil.js';
+import { assertRefused } from './support/outcomes.js';
+import {
+  assertNotLifted,
+  assertRestricted,
+  assertUnrestricted,
+  JOB,
+} from './support/restrictions.js';
+import { openSharedConnection } from './support/sharedConnection.js';
+import { describeGate } from './support/suite.js';
+
+const LIMIT = `command="${JOB}"`;
+
+// Each is an authorized_keys file, in which KEY stands for the key.
+const RESTRICTING_FILES = {
+  'among other options': [`restrict,from="127.0.0.*",${LIMIT},pty KEY`],
+  'in capitals, between tabs, with CRLF': [`\t COMMAND="${JOB}"\tKEY\r`],
+  'below a comment that holds the key': ['# KEY', '', `${LIMIT} KEY`],
+  'above a free line for the same key': [`${LIMIT} KEY`, 'KEY'],
+  'below a line for another address': [
+    'from="192.0.2.0/24" KEY',
+    `${LIMIT} KEY`,
+  ],
+  'below a line that bars the address': [
+    'from="*,!127.0.0.1" KEY',
+    `${LIMIT} KEY`,
+  ],
+  'below an expired line': ['expiry-time="20200101" KEY', `${LIMIT} KEY`],
+  'below the same key as an authority': ['cert-authority KEY', `${LIMIT} KEY`],
+};
+
+async function restrictKey({ host, sshKey }, lines = [`${LIMIT} KEY`], type) {
+  const key = await sshKey('job', type);
+  const filled = lines.map(line => line.replace('KEY', key.line));
+  await host.authorize('admin', ...filled, host.publicKey);
+  return key;
+}
+
+describeGate("a key's command=", {}, it => {
+  for (const type of ['ed25519', 'ecdsa', 'rsa']) {
+    it(`holds for an ${type} key, and not for the user's other key`, async rig => {
+      await assertRestricted(rig, await restrictKey(rig, undefined, type));
+      await assertUnrestricted(rig);
+    });
+  }
+
+  for (const [where, lines] of Object.entries(RESTRICTING_FILES)) {
+    it(`holds ${where}`, async rig => {
+      await assertRestricted(rig, await restrictKey(rig, lines));
+    });
+  }
+
+  it('keeps its quotes and commas, and runs in place of a shell', async rig => {
+    const line = `command="echo \\"a,  b\\" c\\\\d; ${JOB}" KEY`;
+    const { flags } = await restrictKey(rig, [line]);
+
+    const { stdout } = await rig.compareSsh({ flags, input: 'id\n' });
+
+    assert.equal(stdout, 'a,  b c\\d\njob for nothing\n');
+  });
+
+  it('holds in a file that AuthorizedKeysFile names', async rig => {
+    const key = await restrictKey(rig, ['KEY']);
+    await rig.host.write('/etc/ssh/keys/admin', `${LIMIT} ${key.line}\n`);
+    await rig.host.configure({
+      settings: 'AuthorizedKeysFile /etc/ssh/keys/%u %h/.ssh/authorized_keys',
+    });
+
+    await assertRestricted(rig, key);
+  });
+
+  it('of internal-sftp allows sftp and nothing else', async rig => {
+    const { flags } = await restrictKey(rig, [
+      'command="internal-sftp -d /var" KEY',
+    ]);
+
+    const { stdout } = await rig.compare(target =>
+      rig.host.startClient(
+        ['sftp', '-F', 'ssh_config', ...flags, '-b-', target],
+        {
+          input: 'pwd\n',
+        },
+      ),
+    );
+
+    assert.match(stdout, /working directory: \/var$/m);
+    const command = await rig.approve(rig.login({ flags }));
+    await assertRefused(command, /sftp connections only/);
+  });
+
+  it('is not lifted by a free line that sshd finds malformed', async rig => {
+    const { flags } = await restrictKey(rig, [
+      'no-such-option KEY',
+      `${LIMIT} KEY`,
+    ]);
+    await rig.phone.setMode('disabled');
+
+    await assertRefused(rig.login({ flags }), /listed twice/);
+  });
+
+  it("is not lifted when the user rewrites sshd's note of the key", async rig => {
+    const key = await restrictKey(rig);
+    await rig.phone.setMode('disabled');
+    await rig.host.sh('mount -t tmpfs tmp /tmp');
+    const { flags } = await openSharedConnection(rig.host, key);
+    await waitUntil(() => rig.host.sh('grep publickey /tmp/sshauth.*'));
+
+    await rig.host.sh('echo password | runuser -u admin -- tee /tmp/sshauth.*');
+
+    await assertNotLifted(rig.login({ flags }));
+  });
+});

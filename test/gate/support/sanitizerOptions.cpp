@@ -1,0 +1,9 @@
+// Linked into the sanitizer build, which runs setuid and so takes no options from its environment.
+// The leak check needs ptrace, which a process that has changed its user may not use on itself.
+extern "C" const char *__asan_default_options() {
+  return "detect_leaks=0:handle_abort=1:log_path=/run/sanitizer/report";
+}
+
+extern "C" const char *__ubsan_default_options() {
+  return "print_stacktrace=1:log_path=/run/sanitizer/report";
+}

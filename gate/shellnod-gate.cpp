@@ -4,8 +4,8 @@
 //   install -m 4755 shellnod-gate /usr/local/sbin/
 //
 // sshd starts it as a forced command. It runs as root, and every error is an exception that ends
-// in a refusal. Only session::handOver starts anything for the user. Read from the bottom up: each
-// namespace has one job and uses only those above it.
+// in a refusal. Only session::execSession starts anything for the user. Read from the bottom up:
+// each namespace has one job and uses only those above it.
 //
 //   text        strings
 //   sys         descriptors, files, clocks and child processes
@@ -72,6 +72,7 @@
 #include <algorithm>
 #include <array>
 #include <charconv>
+#include <clocale>
 #include <csignal>
 #include <cstdint>
 #include <cstring>
@@ -2150,17 +2151,45 @@ List environmentFor(const Caller &caller, const Fields &plan) {
   return kept;
 }
 
+// Reverses a Latin-1 to UTF-8 conversion. Returns `value` unchanged unless the result is UTF-8.
+string undoDoubleEncoding(const string &value) {
+  string bytes;
+  for (size_t index = 0; index < value.size(); ++index) {
+    const auto byte = static_cast<unsigned char>(value[index]);
+    if (byte >= 0x80 && byte != 0xc2 && byte != 0xc3) return value;
+    bytes += static_cast<char>(byte < 0x80 ? byte : byte << 6 | (value[++index] & 0x3f));
+  }
+  const bool isUtf8 =
+      setlocale(LC_CTYPE, "C.UTF-8") != nullptr && mbstowcs(nullptr, bytes.c_str(), 0) != SIZE_MAX;
+  return isUtf8 ? bytes : value;
+}
+
+// In the C locale, or one that is not installed, fish reads its environment as Latin-1 and exports
+// it as UTF-8. This function loads the caller's locale, so call it only after dropping privileges.
+optional<string> getRequestedCommand(const Caller &caller, const User &user) {
+  auto command = caller.variable("SSH_ORIGINAL_COMMAND");
+  if (!command || text::baseName(user.shell) != "fish") return command;
+  for (const string &entry : caller.environment()) {
+    const auto [name, value] = text::cut(entry, "=");
+    if (name == "LANG" || text::startsWith(name, "LC_")) setenv(name.c_str(), value.c_str(), 1);
+  }
+  const bool isMultibyteLocale = setlocale(LC_ALL, "") != nullptr && MB_CUR_MAX > 1;
+  return isMultibyteLocale ? *command : undoDoubleEncoding(*command);
+}
+
+// sshd prints pam_motd's files with or without a terminal, and applies PrintMotd only with one.
 void showMotd(const User &user, const Fields &plan) {
-  if (isatty(STDOUT_FILENO) != 1 || sys::exists(user.home + "/.hushlogin")) return;
-  std::set<string> shown;
+  if (sys::exists(user.home + "/.hushlogin")) return;
+  std::set<string> shownFiles;
   const auto showOnce = [&](const string &file) {
-    if (shown.insert(file).second) sys::writeAll(STDOUT_FILENO, sys::readFile(file).value_or(""));
+    if (!shownFiles.insert(file).second) return;
+    sys::writeAll(STDOUT_FILENO, sys::readFile(file).value_or(""));
   };
   for (const pam::Step &step : pam::sessionSteps(plan["pam_service"])) {
     if (step.module != "pam_motd.so") continue;
     for (const string &file : pam::motdFiles(step)) showOnce(file);
   }
-  if (plan["print_motd"] == "yes") showOnce("/etc/motd");
+  if (plan["print_motd"] == "yes" && isatty(STDOUT_FILENO) == 1) showOnce("/etc/motd");
 }
 
 void runUserRc(const User &user, const List &environment) {
@@ -2182,10 +2211,10 @@ void runUserRc(const User &user, const List &environment) {
   sys::exec(program, text::split(command), environment);
 }
 
-// Gives up root for good, then does what sshd's do_child would have done without the gate.
-[[noreturn]] void handOver(const Caller &caller, const User &user, const Fields &plan) {
+// Drops privileges permanently, then does what sshd's do_child would have done without the gate.
+[[noreturn]] void execSession(const Caller &caller, const User &user, const Fields &plan) {
   caller.restore();
-  const auto requested = caller.variable("SSH_ORIGINAL_COMMAND");
+  const auto requested = getRequestedCommand(caller, user);
   const auto command = plan.has("restricted_to") ? text::unhex(plan["restricted_to"]) : requested;
   const bool subsystem =
       requested &&
@@ -3905,7 +3934,7 @@ class Entrance {
   folders.requireRootOnly(folders.var);
   const User user = caller.user();
   const Fields plan = Entrance(caller, folders, user).admitSession();
-  session::handOver(caller, user, plan);
+  session::execSession(caller, user, plan);
 }
 
 bool hasConnectionGuard(const User &user, const Folders &folders) {

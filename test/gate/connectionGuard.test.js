@@ -16,7 +16,7 @@ const FAULTS = {
 };
 
 describeGate('the connection guard', {}, it => {
-  it('asks once, with the true address, and then changes nothing', async rig => {
+  it('asks once, with the true address', async rig => {
     await addBastionAccount(rig);
     await rig.host.configure({ settings: 'UseDNS yes' });
     const { flags } = await openSharedConnection(rig.host, { user });
@@ -27,7 +27,19 @@ describeGate('the connection guard', {}, it => {
     const [login, ...others] = await rig.phone.logs();
     assertHas(login, { unixUser: user, sourceIp: '127.0.0.1' });
     assert.deepEqual(others, []);
-    await rig.compareSsh({ user, command: 'id; umask; env | grep -v ^SSH_C' });
+  });
+
+  it('leaves an approved session unchanged', async rig => {
+    const options = { user, command: 'id; umask; env | grep -v ^SSH_C' };
+    await rig.host.addUser(user);
+    // Both sshd read one PAM file, so the baseline precedes the PAM line.
+    const expected = await rig.login({ ...options, target: 'plain' }).exit;
+    await guardConnections(rig, user);
+
+    const guarded = await rig.approve(rig.login(options));
+
+    assert.deepEqual(await guarded.exit, expected);
+    assert.match(expected.stdout, /^USER=jump$/m);
   });
 
   it('withdraws the request of a client that hangs up', async rig => {

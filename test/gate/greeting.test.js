@@ -11,6 +11,12 @@ const MOTD_CASES = {
     times: 1,
   },
   'shows through PAM with no terminal too': { terminal: false, times: 1 },
+  'is not shown through PrintMotd with no terminal': {
+    settings: 'PrintMotd yes',
+    prepare: NO_PAM_MOTD,
+    terminal: false,
+    times: 0,
+  },
   'stays away where nothing prints it': { prepare: NO_PAM_MOTD, times: 0 },
   'stays away from a command': { command: 'true', times: 0 },
   'honours .hushlogin': { prepare: 'touch /home/admin/.hushlogin', times: 0 },

@@ -67,6 +67,21 @@ describeGate('a shell', { tools: Object.keys(PROFILES) }, it => {
     });
   }
 
+  for (const locale of ['LANG=C', 'LANG=C.UTF-8', 'LC_CTYPE=not_installed']) {
+    it(`fish gets non-ASCII commands unchanged with ${locale}`, async rig => {
+      await rig.host.addUser('fish', { shell: '/usr/bin/fish' });
+      await rig.host.configure({ settings: `SetEnv ${locale}` });
+
+      // The second word is what double encoding makes of "ü".
+      for (const word of ['ü€', 'Ã¼']) {
+        const command = `echo ${word}`;
+        const { stdout } = await rig.compareSsh({ user: 'fish', command });
+
+        assert.equal(stdout, `${word}\n`);
+      }
+    });
+  }
+
   it('is /bin/sh where the account names none', async rig => {
     await rig.host.sh(`sed -i '/^admin:/s|/bin/bash$||' /etc/passwd`);
 

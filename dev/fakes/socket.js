@@ -59,6 +59,7 @@ export function createFakeSocket({ state }, network) {
     onMessage: messages.on,
     onState: states.on,
     emit: messages.emit,
+    failReconnect: () => enter('closed'),
 
     /** Drops the socket and keeps it down, while API calls still work. */
     setBlocked(blocked) {

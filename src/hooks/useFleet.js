@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { flagsOf } from '../data/serverFlags.js';
-import { reread } from '../stores/freshness.js';
+import { refreshSubjects } from '../stores/freshness.js';
 import useClockStore from '../stores/useClockStore.js';
 import useGroupsStore from '../stores/useGroupsStore.js';
 import useServersStore from '../stores/useServersStore.js';
@@ -13,7 +13,7 @@ const isShared = group => group.role !== 'owner';
 
 const ownFirst = (a, b) => isShared(a) - isShared(b) || byName(a, b);
 
-const refresh = () => reread('servers');
+const refresh = () => refreshSubjects('servers');
 
 /** Groups and flagged servers, in the order in which they show, as one remote. */
 export default function useFleet() {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { world } from '../services/world.js';
-import { reread } from '../stores/freshness.js';
+import { refreshSubjects } from '../stores/freshness.js';
 import useConnectionStore from '../stores/useConnectionStore.js';
 import useKeysStore from '../stores/useKeysStore.js';
 import useInFront from './useInFront.js';
@@ -22,7 +22,7 @@ export default function useKeySetActivation(setId) {
     try {
       useKeysStore.setState({ data: await world.api.confirmKeys({ setId }) });
       setActive(true);
-      reread('keys', 'servers');
+      refreshSubjects('keys', 'servers');
     } catch (failure) {
       setError(failure);
     }

@@ -1,5 +1,5 @@
 import { world } from '../services/world.js';
-import { reread } from '../stores/freshness.js';
+import { invalidateSubject } from '../stores/freshness.js';
 import useClockStore, {
   serviceNow,
   syncClock,
@@ -10,14 +10,14 @@ import useRequestsStore, {
 } from '../stores/useRequestsStore.js';
 import { onResume } from '../utils/appState.js';
 
-function receive(message) {
+function handlePush(message) {
   if (message.type === 'notice') {
     world.notifications.showNotice(message.notice);
     return;
   }
   syncClock(message);
   receiveRequest(message.request);
-  reread('logins');
+  invalidateSubject('logins');
 }
 
 /** Requests leave on time even when the service cannot say so. */
@@ -48,7 +48,7 @@ async function registerDevice() {
 /** Keeps the waiting requests true to the push channel. Returns its stop. */
 export default function receivePushes() {
   const stops = [
-    world.pushChannel.onMessage(receive),
+    world.pushChannel.onMessage(handlePush),
     world.socket.onState(state => {
       if (state === 'open') {
         // The next connection tries again.

@@ -9,13 +9,13 @@ import withPassword from '../components/sheets/withPassword.jsx';
 import Text from '../components/Text.jsx';
 import useRemote from '../hooks/useRemote.js';
 import { world } from '../services/world.js';
-import { reread } from '../stores/freshness.js';
+import { refreshSubjects } from '../stores/freshness.js';
 import useDevicesStore from '../stores/useDevicesStore.js';
 import { forgetAccount } from '../stores/useSessionStore.js';
 import { attempt } from '../utils/toasts.js';
 import untrusted from '../utils/untrusted.js';
 
-const refresh = () => reread('devices', 'servers');
+const refresh = () => refreshSubjects('devices', 'servers');
 
 const askToRevoke = ({ current, model }) =>
   confirm({

@@ -8,7 +8,7 @@ import withPassword from '../components/sheets/withPassword.jsx';
 import useRemote from '../hooks/useRemote.js';
 import useSubmit from '../hooks/useSubmit.js';
 import { world } from '../services/world.js';
-import { reread } from '../stores/freshness.js';
+import { refreshSubjects } from '../stores/freshness.js';
 import useKeysStore from '../stores/useKeysStore.js';
 
 export default function EmergencyKeysScreen() {
@@ -28,7 +28,7 @@ export default function EmergencyKeysScreen() {
     return <KeysIntro generation={generation} />;
   }
   return (
-    <Screen onRefresh={() => reread('keys', 'servers')}>
+    <Screen onRefresh={() => refreshSubjects('keys', 'servers')}>
       <Loadable remote={remote}>
         {() => <KeysOverview remote={remote} generation={generation} />}
       </Loadable>

@@ -97,7 +97,60 @@ describe('realtime', () => {
   });
 });
 
+describe('in the background', () => {
+  async function startWithClosedSocket() {
+    const world = await renderApp();
+    await outside(() => world.socket.setBlocked(true));
+    await moveApp('background');
+    return world;
+  }
+
+  test('the poll timer stops', async () => {
+    const world = await startWithClosedSocket();
+    const callCount = world.api.calls.length;
+    await pass(60_000);
+    expect(world.api.calls).toHaveLength(callCount);
+  });
+
+  test('the poll timer restarts on resume', async () => {
+    const world = await startWithClosedSocket();
+    await moveApp('active');
+    await raise(world);
+    await pass(4_000);
+    expect(requestRows()).toHaveLength(1);
+  });
+
+  test('a failed reconnect attempt polls for requests', async () => {
+    const world = await startWithClosedSocket();
+    const login = await raise(world);
+    await outside(world.socket.failReconnect);
+    expect(world.notifications.shown).toMatchObject([{ id: login.id }]);
+  });
+
+  test('a heartbeat retries a failed read', async () => {
+    const world = await startWithClosedSocket();
+    const login = await raise(world);
+    world.api.simulate.failNext('listRequests');
+    await outside(() => world.socket.setBlocked(false));
+    expect(world.notifications.shown).toEqual([]);
+
+    await outside(() => world.socket.emit({ type: 'pong' }));
+    expect(world.notifications.shown).toMatchObject([{ id: login.id }]);
+  });
+});
+
 describe('failures', () => {
+  test('the first successful poll after an outage reconnects the socket', async () => {
+    const world = await renderApp();
+    await outside(() => world.socket.setBlocked(true));
+    world.api.simulate.failNext('listRequests');
+    await pass(4_000);
+    const wake = jest.spyOn(world.socket, 'wake');
+
+    await pass(12_000);
+    expect(wake).toHaveBeenCalledTimes(1);
+  });
+
   test.each([
     ['the phone has no network', 'connected'],
     ['the service is unreachable', 'reachable'],
@@ -161,13 +214,14 @@ describe('failures', () => {
 
   test('a read that met an outage is repeated without being asked', async () => {
     const world = await renderApp();
-    world.api.simulate.failNext('listServers', {
-      status: 503,
-      code: 'unavailable',
-    });
+    // One new server triggers several reads, and all of them must fail.
+    const listServers = jest
+      .spyOn(world.api, 'listServers')
+      .mockRejectedValue({ status: 503, code: 'unavailable' });
     await outside(() => world.service.addServer());
     expect(button('Go to Servers')).toBeVisible();
 
+    listServers.mockRestore();
     await pass(4_000);
     expect(screen.queryByText('Go to Servers')).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { reread } from '../../stores/freshness.js';
+import { refreshSubjects } from '../../stores/freshness.js';
 import { attempt } from '../../utils/toasts.js';
 import confirm from '../sheets/confirm.jsx';
 import withPassword from '../sheets/withPassword.jsx';
@@ -6,7 +6,7 @@ import withPassword from '../sheets/withPassword.jsx';
 /** Changes a group or a server, and resolves once the screens show it. */
 export async function saveChange(call) {
   const reply = await withPassword(call);
-  await reread('groups');
+  await refreshSubjects('groups');
   return reply;
 }
 

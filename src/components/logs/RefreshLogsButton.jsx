@@ -1,9 +1,9 @@
 import useSubmit from '../../hooks/useSubmit.js';
-import { reread } from '../../stores/freshness.js';
+import { refreshSubjects } from '../../stores/freshness.js';
 import IconButton from '../IconButton.jsx';
 
 export default function RefreshLogsButton() {
-  const { submit, busy } = useSubmit(() => reread('logins'));
+  const { submit, busy } = useSubmit(() => refreshSubjects('logins'));
   return (
     <IconButton
       icon="refresh"

@@ -14,7 +14,10 @@ export default {
   testMatch: ['<rootDir>/test/{app,native}/**/*.test.{js,jsx}'],
   transform: { '\\.jsx$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
   // The first test of a run also compiles React Native.
   testTimeout: 120_000,
 };

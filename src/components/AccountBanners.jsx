@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import useRemote from '../hooks/useRemote.js';
 import useDevicesStore from '../stores/useDevicesStore.js';
 import useKeysStore from '../stores/useKeysStore.js';
-import useSessionStore from '../stores/useSessionStore.js';
 import keysWarning from '../utils/keysWarning.js';
 import untrusted from '../utils/untrusted.js';
 import Banner from './Banner.jsx';
@@ -11,15 +9,6 @@ import Banner from './Banner.jsx';
 function KeysBanner() {
   const navigation = useNavigation();
   const warning = keysWarning(useRemote(useKeysStore));
-  const isNew = useSessionStore(session => session.isNew);
-
-  useEffect(() => {
-    if (isNew) {
-      useSessionStore.setState({ isNew: false });
-      navigation.navigate('EmergencyKeys');
-    }
-  }, [isNew, navigation]);
-
   const onPress = () => navigation.navigate('EmergencyKeys');
   return (
     warning && (
@@ -67,7 +56,7 @@ function EarlierDevicesBanner() {
   );
 }
 
-/** What could lock the user out, or let a lost phone in. Leads a new account to its keys. */
+/** What could lock the user out, or let a lost phone in. */
 export default function AccountBanners() {
   return (
     <>

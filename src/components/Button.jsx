@@ -14,12 +14,13 @@ export default function Button({
   icon,
   busy = false,
   disabled = false,
+  maxFontScale,
   onPress,
   style,
 }) {
   const { colors } = useTheme();
   const isSolid = kind === 'solid';
-  const ink = isSolid ? 'onPrimary' : tone;
+  const contentTone = isSolid ? 'onPrimary' : tone;
   return (
     <Touchable
       aria-label={label}
@@ -37,9 +38,15 @@ export default function Button({
         style,
       ]}
     >
-      {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {icon && !busy && <Icon name={icon} size={20} tone={ink} />}
-      <Text bold center tone={ink} style={styles.title}>
+      {busy && <ActivityIndicator aria-hidden color={colors[contentTone]} />}
+      {icon && !busy && <Icon name={icon} size={20} tone={contentTone} />}
+      <Text
+        bold
+        center
+        maxFontSizeMultiplier={maxFontScale}
+        tone={contentTone}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

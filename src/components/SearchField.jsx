@@ -5,7 +5,7 @@ import Icon from './Icon.jsx';
 import IconButton from './IconButton.jsx';
 
 /** A shorter list is quicker to read than to search. */
-export const WORTH_SEARCHING = 9;
+export const MIN_SEARCHABLE_COUNT = 9;
 
 export default function SearchField({ label, value, onChange }) {
   const { colors, dark } = useTheme();

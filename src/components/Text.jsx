@@ -6,7 +6,7 @@ const MUTED = ['detail', 'caption'];
 const HEADINGS = ['title', 'heading'];
 
 // What is large already grows less, so that it still fits a narrow phone.
-const LARGEST_SCALE = { title: 1.4, code: 1.2 };
+const MAX_FONT_SCALES = { title: 1.4, code: 1.2 };
 
 export default function Text({
   variant = 'body',
@@ -14,6 +14,7 @@ export default function Text({
   mono,
   bold,
   center,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
   style,
   ...props
 }) {
@@ -21,7 +22,7 @@ export default function Text({
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={LARGEST_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles[variant],
         { color: colors[tone] },

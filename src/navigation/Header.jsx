@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../components/IconButton.jsx';
 import Text from '../components/Text.jsx';
-import { GUTTER } from '../theme/metrics.js';
+import { GUTTER, MAX_BAR_FONT_SCALE } from '../theme/metrics.js';
 
 /** Unlike the navigators' own header, this one grows with large text. */
 export default function Header({ back, navigation, options, route }) {
@@ -27,9 +27,12 @@ export default function Header({ back, navigation, options, route }) {
           />
         )}
         <View style={[styles.title, back && styles.besideBack]}>
-          {title !== '' && (
-            <Text variant={back ? 'heading' : 'title'}>{title}</Text>
-          )}
+          <Text
+            variant={back ? 'heading' : 'title'}
+            maxFontSizeMultiplier={back ? MAX_BAR_FONT_SCALE : 1}
+          >
+            {title}
+          </Text>
         </View>
         {options.headerRight?.({})}
       </View>

@@ -1,67 +1,48 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect } from 'react';
 import AccountBanners from '../components/AccountBanners.jsx';
-import Button from '../components/Button.jsx';
 import DeliveryBanner from '../components/DeliveryBanner.jsx';
 import OfflineBanner from '../components/OfflineBanner.jsx';
 import NoRequests from '../components/requests/NoRequests.jsx';
-import RequestRow from '../components/requests/RequestRow.jsx';
-import SeveralWaitingBanner from '../components/requests/SeveralWaitingBanner.jsx';
+import RequestList from '../components/requests/RequestList.jsx';
 import Screen from '../components/Screen.jsx';
 import useRemote from '../hooks/useRemote.js';
-import useConnectionStore from '../stores/useConnectionStore.js';
 import useRequestsStore from '../stores/useRequestsStore.js';
+import useSessionStore from '../stores/useSessionStore.js';
 
-function OfflineCodeButton() {
-  const navigation = useNavigation();
-  return (
-    <Button
-      kind="plain"
-      title="Offline code"
-      onPress={() => navigation.navigate('OfflineCode')}
-    />
-  );
-}
-
-const tabOptions = count => ({
-  headerRight: () => <OfflineCodeButton />,
-  tabBarBadge: count || undefined,
-  // VoiceOver reads only a tab's label, not its badge.
-  tabBarAccessibilityLabel:
-    count && Platform.OS === 'ios'
-      ? `Approvals, tab, ${count} waiting`
-      : undefined,
-});
+const warnings = (
+  <>
+    <AccountBanners />
+    <DeliveryBanner />
+  </>
+);
 
 export default function ApprovalsScreen({ navigation }) {
   const remote = useRemote(useRequestsStore);
-  const offline = useConnectionStore(connection => connection.offline);
-  const { waiting } = remote;
+  const isNewAccount = useSessionStore(session => session.isNew);
 
-  useLayoutEffect(() => {
-    navigation.setOptions(tabOptions(waiting.length));
-  }, [navigation, waiting.length]);
+  useEffect(() => {
+    if (isNewAccount) {
+      useSessionStore.setState({ isNew: false });
+      navigation.navigate('EmergencyKeys', { isOnboarding: true });
+    }
+  }, [isNewAccount, navigation]);
 
+  if (remote.waiting.length > 0) {
+    return (
+      <Screen scroll={false}>
+        <RequestList
+          requests={remote.waiting}
+          footer={warnings}
+          onRefresh={remote.refresh}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen onRefresh={remote.refresh}>
       <OfflineBanner />
-      {waiting.length > 0 ? (
-        <View>
-          {waiting.map((request, place) => (
-            <RequestRow
-              // A row that has moved is mounted anew, and ignores taps again.
-              key={[request.id, place, offline].join()}
-              request={request}
-            />
-          ))}
-        </View>
-      ) : (
-        <NoRequests remote={remote} />
-      )}
-      <SeveralWaitingBanner />
-      <DeliveryBanner />
-      <AccountBanners />
+      {warnings}
+      <NoRequests remote={remote} />
     </Screen>
   );
 }

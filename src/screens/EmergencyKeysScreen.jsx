@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import Button from '../components/Button.jsx';
 import KeysIntro from '../components/keys/KeysIntro.jsx';
 import KeysOverview from '../components/keys/KeysOverview.jsx';
 import NewKeys from '../components/keys/NewKeys.jsx';
@@ -11,9 +12,9 @@ import { world } from '../services/world.js';
 import { refreshSubjects } from '../stores/freshness.js';
 import useKeysStore from '../stores/useKeysStore.js';
 
-export default function EmergencyKeysScreen() {
+export default function EmergencyKeysScreen({ navigation, route }) {
   const remote = useRemote(useKeysStore);
-  // The keys live here alone: in no store, route or cache.
+  // Plaintext keys stay in component state: never in a store, route or cache.
   const [newSet, setNewSet] = useState(null);
   const generation = useSubmit(async () =>
     setNewSet(
@@ -28,7 +29,14 @@ export default function EmergencyKeysScreen() {
     return <KeysIntro generation={generation} />;
   }
   return (
-    <Screen onRefresh={() => refreshSubjects('keys', 'servers')}>
+    <Screen
+      onRefresh={() => refreshSubjects('keys', 'servers')}
+      footer={
+        route.params?.isOnboarding && (
+          <Button title="Continue" onPress={navigation.goBack} />
+        )
+      }
+    >
       <Loadable remote={remote}>
         {() => <KeysOverview remote={remote} generation={generation} />}
       </Loadable>

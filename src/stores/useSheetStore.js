@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import createStore from './createStore.js';
 
 /** The open sheets. Only the last one shows. */
@@ -7,6 +8,8 @@ let lastKey = 0;
 
 /** Shows `<Content {...props} close />`, and resolves to what `close` is given. */
 export function openSheet(Content, props) {
+  // A field that the sheet covers must not keep the focus.
+  Keyboard.dismiss();
   return new Promise(resolve => {
     const key = ++lastKey;
     function close(result) {

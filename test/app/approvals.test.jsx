@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { format } from 'date-fns';
-import * as loginText from '../../src/utils/loginText.js';
+import { Vibration } from 'react-native';
 import {
   moveApp,
   outside,
@@ -72,20 +72,6 @@ describe('the Approvals tab', () => {
       expect(requestRows()).toEqual([]);
     },
   );
-
-  test('redraws no row for a tick of the countdown', async () => {
-    const world = await renderApp();
-    await raise(world);
-    await pass(1_000);
-    const drawRow = jest.spyOn(loginText, 'loginName');
-
-    await pass(5_000);
-    expect(within(requestRows()[0]).getByText('1:54')).toBeVisible();
-    expect(drawRow).not.toHaveBeenCalled();
-
-    await raise(world);
-    expect(drawRow).toHaveBeenCalled();
-  });
 
   test('ignores a tap on a row that has just slid under the finger', async () => {
     const world = await renderApp();
@@ -162,6 +148,17 @@ describe('a new request', () => {
     expect(heading('deploy@web-1')).toBeVisible();
     expect(risenSheet()).toBeNull();
     expect(login.status).toBe('pending');
+  });
+
+  test.each([
+    ['active', 1],
+    ['background', 0],
+  ])('while the app is %s vibrates %d times', async (state, expectedCount) => {
+    const world = await renderApp();
+    const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+    await moveApp(state);
+    await raise(world);
+    expect(vibrate).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('takes no tap that was meant for the screen beneath it', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 import { emailProblem } from '../../common/inputRules.js';
 import { OWNER } from '../../dev/fakes/service.js';
 import Field from '../../src/components/Field.jsx';
@@ -11,6 +11,7 @@ import withPassword from '../../src/components/sheets/withPassword.jsx';
 import SubmitButton from '../../src/components/SubmitButton.jsx';
 import useSubmit from '../../src/hooks/useSubmit.js';
 import { openSheet } from '../../src/stores/useSheetStore.js';
+import { startOnTab } from './support/manage.js';
 import { outside, renderApp } from './support/renderApp.jsx';
 import {
   button,
@@ -42,7 +43,7 @@ function Invitation({ world: { api, account }, close }) {
     close(email);
   }, form);
   return (
-    <Sheet title="Invite">
+    <Sheet title="Invite" onCancel={close}>
       <Field
         control={form.control}
         name="email"
@@ -90,13 +91,53 @@ test('a menu answers with the chosen value', async () => {
   expect(answered).toHaveBeenCalledWith('move');
 });
 
-test('a request rises once an open question is answered', async () => {
+test('a new request shows over an open sheet', async () => {
   const world = await renderApp();
   await ask(askToRemove);
   await raise(world);
-  expect(risenSheet()).toBeNull();
-  await press('Cancel');
-  expect(button('Review')).toBeDisabled();
+  expect(risenSheet()).toBeVisible();
+});
+
+test('Later returns to the sheet that a request covered', async () => {
+  const world = await renderApp();
+  const answered = await ask(askToRemove);
+  await raise(world);
+  await press('Later');
+  await press('Remove');
+  expect(answered).toHaveBeenCalledWith(true);
+});
+
+test('opening a sheet dismisses the keyboard of the screen below', async () => {
+  await renderApp();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await ask(askToRemove);
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+describe('a tap on the backdrop of a form', () => {
+  async function dismissGroupForm(name) {
+    await startOnTab('Servers');
+    await press('New group');
+    await type('Name', name);
+    await press('Dismiss');
+  }
+
+  test('closes an unchanged form', async () => {
+    await dismissGroupForm('');
+    expect(heading('Servers')).toBeVisible();
+  });
+
+  test('keeps the input after Keep editing', async () => {
+    await dismissGroupForm('Lab');
+    await press('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lab');
+  });
+
+  test('closes a changed form after Discard', async () => {
+    await dismissGroupForm('Lab');
+    await press('Discard');
+    expect(heading('Servers')).toBeVisible();
+  });
 });
 
 test('a tap on a notification answers an open question with no', async () => {
@@ -114,10 +155,8 @@ test('a form is checked before it is sent', async () => {
   expect(callsTo(world, 'invite')).toEqual([]);
 });
 
-test('the password is asked in the same Modal, until it is right', async () => {
+test('the password is asked for until it is right', async () => {
   const { answered } = await sendInvitation('member@example.com');
-  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
-
   await givePassword('not the password');
   expect(heading('Confirm your password')).toBeVisible();
   expect(answered).not.toHaveBeenCalled();

@@ -1,14 +1,12 @@
 import { useController, useForm } from 'react-hook-form';
-import { cleanEmail, emailProblem } from '../../../common/inputRules.js';
+import { cleanEmail } from '../../../common/inputRules.js';
 import { optionsFrom, ROLE_TERMS } from '../../data/groupTerms.js';
 import useSubmit from '../../hooks/useSubmit.js';
 import { world } from '../../services/world.js';
 import { toast } from '../../utils/toasts.js';
-import Button from '../Button.jsx';
 import Choice from '../Choice.jsx';
-import Field from '../Field.jsx';
-import Sheet from '../sheets/Sheet.jsx';
-import SubmitButton from '../SubmitButton.jsx';
+import FormSheet from '../sheets/FormSheet.jsx';
+import EmailField from '../signIn/EmailField.jsx';
 import { saveChange } from './saveChange.js';
 
 const ROLES = optionsFrom(ROLE_TERMS, ['member', 'manager']);
@@ -29,18 +27,20 @@ export default function InviteSheet({ title, groupId, close }) {
   }, form);
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
       message="They will be able to approve any login to its servers."
+      submitTitle="Send invitation"
+      submission={submission}
+      isDirty={form.formState.isDirty}
+      close={close}
     >
-      <Field
+      <EmailField
         control={form.control}
-        name="email"
-        label="E-mail"
         autoFocus
-        inputMode="email"
+        autoComplete="off"
+        textContentType="none"
         returnKeyType="done"
-        problem={emailProblem}
       />
       <Choice
         label="Role"
@@ -48,8 +48,6 @@ export default function InviteSheet({ title, groupId, close }) {
         value={role.value}
         onChange={role.onChange}
       />
-      <SubmitButton title="Send invitation" submission={submission} />
-      <Button kind="plain" title="Cancel" onPress={close} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { toast } from '../../utils/toasts.js';
-import Button from '../Button.jsx';
+import HeaderButton from '../HeaderButton.jsx';
 import { createGroup } from './groupActions.js';
 
 async function addGroup() {
@@ -9,5 +9,5 @@ async function addGroup() {
 }
 
 export default function NewGroupButton() {
-  return <Button kind="plain" title="New group" onPress={addGroup} />;
+  return <HeaderButton title="New group" onPress={addGroup} />;
 }

@@ -20,7 +20,7 @@ const REPLACE = {
 export default function KeysOverview({ remote, generation }) {
   const warning = keysWarning(remote);
 
-  async function replace() {
+  async function replaceKeys() {
     if (await confirm(REPLACE)) {
       await generation.submit();
     }
@@ -42,7 +42,7 @@ export default function KeysOverview({ remote, generation }) {
         kind="outline"
         icon="autorenew"
         title="Generate new set"
-        submission={{ ...generation, submit: replace }}
+        submission={{ ...generation, submit: replaceKeys }}
       />
       <Section
         icon="key-outline"
@@ -50,6 +50,7 @@ export default function KeysOverview({ remote, generation }) {
         detail="Testing never uses a key up."
       >
         <KeyTester
+          kind="outline"
           onValid={() => useKeysStore.setState({ awaitsPaper: false })}
         />
       </Section>

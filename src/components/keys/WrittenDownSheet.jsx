@@ -4,29 +4,30 @@ import ButtonPair from '../ButtonPair.jsx';
 import Sheet from '../sheets/Sheet.jsx';
 import KeyTester from './KeyTester.jsx';
 
-/** Closes with true when the user is done with the keys on screen. */
+/**
+ * Calls `close(true)` when the user no longer needs the keys on screen. The
+ * buttons scroll with the content, to leave the field room above the keyboard.
+ */
 export default function WrittenDownSheet({ title, close }) {
-  const [passed, setPassed] = useState(false);
-  const finish = () => close(true);
+  const [isVerified, setIsVerified] = useState(false);
   return (
     <Sheet
       title={title}
       message="You won’t see them again. Test one to be sure that your copy works."
-      footer={
-        <ButtonPair>
-          <Button kind="outline" title="Show keys" onPress={close} />
-          {passed ? (
-            <Button title="Done" onPress={finish} />
-          ) : (
-            <Button kind="outline" title="Skip test" onPress={finish} />
-          )}
-        </ButtonPair>
-      }
+      onDismiss={close}
     >
       <KeyTester
-        kind={passed ? 'outline' : 'solid'}
-        onValid={() => setPassed(true)}
+        kind={isVerified ? 'outline' : 'solid'}
+        onValid={() => setIsVerified(true)}
       />
+      <ButtonPair>
+        <Button kind="outline" title="Show keys" onPress={close} />
+        <Button
+          kind={isVerified ? 'solid' : 'outline'}
+          title={isVerified ? 'Done' : 'Skip test'}
+          onPress={() => close(true)}
+        />
+      </ButtonPair>
     </Sheet>
   );
 }

@@ -29,6 +29,7 @@ export default function DateRangeSheet({ title, from, to, close }) {
   return (
     <Sheet
       title={title}
+      onCancel={close}
       footer={
         <ButtonPair>
           <Button

@@ -1,32 +1,46 @@
 import { useTheme } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, Vibration, View } from 'react-native';
 import { REQUEST_LIFETIME_SEC } from '../../../common/limits.js';
 import useAnnouncement from '../../hooks/useAnnouncement.js';
 import useArmed from '../../hooks/useArmed.js';
+import useBackButton from '../../hooks/useBackButton.js';
 import usePromptStore, {
   markWaitingAsKnown,
 } from '../../stores/usePromptStore.js';
 import useRequestsStore from '../../stores/useRequestsStore.js';
-import useSheetStore from '../../stores/useSheetStore.js';
+import { isInFront } from '../../utils/appState.js';
 import { loginName, loginWish } from '../../utils/loginText.js';
 import untrusted from '../../utils/untrusted.js';
 import Badge from '../Badge.jsx';
 import Button from '../Button.jsx';
 import ButtonPair from '../ButtonPair.jsx';
 import CountdownRing from '../CountdownRing.jsx';
-import Sheet from '../sheets/Sheet.jsx';
+import BottomPanel from '../sheets/BottomPanel.jsx';
 import Text from '../Text.jsx';
 import RequestBadges from './RequestBadges.jsx';
 
-function RisenRequest({ request, onReview }) {
+function RequestPrompt({ request, onReview }) {
   const { colors } = useTheme();
   const armed = useArmed();
-  const others = useRequestsStore(({ waiting }) => waiting.length - 1);
+  const otherCount = useRequestsStore(({ waiting }) => waiting.length - 1);
   useAnnouncement(`${loginName(request)} ${loginWish(request)}`);
+  useBackButton(markWaitingAsKnown);
+
+  // The system notification is silent while the app is in the foreground.
+  useEffect(() => {
+    if (isInFront()) {
+      Vibration.vibrate();
+    }
+  }, []);
 
   return (
-    <View role="alertdialog" aria-label="New SSH login" style={styles.dock}>
-      <Sheet
+    <View
+      role="alertdialog"
+      aria-label="New SSH login"
+      style={styles.container}
+    >
+      <BottomPanel
         style={{
           boxShadow: `0 0 32px -8px ${colors.scrim}, 0 0 0 1px ${colors.border}`,
         }}
@@ -50,9 +64,9 @@ function RisenRequest({ request, onReview }) {
           <View style={styles.lines}>
             <Text variant="heading">Is this you?</Text>
             <RequestBadges request={request}>
-              {others > 0 && (
+              {otherCount > 0 && (
                 <Badge
-                  label={`${others} more waiting`}
+                  label={`${otherCount} more waiting`}
                   icon="layers-outline"
                   tone="warning"
                 />
@@ -71,31 +85,30 @@ function RisenRequest({ request, onReview }) {
           {loginWish(request)} from{' '}
           <Text mono>{untrusted(request.sourceIp)}</Text>
         </Text>
-      </Sheet>
+      </BottomPanel>
     </View>
   );
 }
 
 /**
- * Raises a new request over any screen. It cannot approve, only lead to the
- * request. It is no Modal, so it blocks neither the screen nor a system picker.
+ * A non-modal prompt for a new request, shown over any screen or sheet. It
+ * cannot approve: it only calls `onReview` with the request's id.
  */
 export default function IncomingRequest({ onReview }) {
   const { knownIds, reviewedId } = usePromptStore();
-  const isCovered = useSheetStore(({ sheets }) => sheets.length > 0);
   const request = useRequestsStore(({ waiting }) =>
     waiting.find(({ id, quiet }) => !quiet && !knownIds.includes(id)),
   );
-  if (!request || reviewedId || isCovered) {
+  if (!request || reviewedId) {
     return null;
   }
   return (
-    <RisenRequest key={request.id} request={request} onReview={onReview} />
+    <RequestPrompt key={request.id} request={request} onReview={onReview} />
   );
 }
 
 const styles = StyleSheet.create({
-  dock: {
+  container: {
     position: 'absolute',
     left: 0,
     right: 0,

@@ -6,7 +6,7 @@ import GroupHead from '../groups/GroupHead.jsx';
 import List from '../List.jsx';
 import ListTools from '../ListTools.jsx';
 import OfflineBanner from '../OfflineBanner.jsx';
-import SearchField, { WORTH_SEARCHING } from '../SearchField.jsx';
+import SearchField, { MIN_SEARCHABLE_COUNT } from '../SearchField.jsx';
 import ServerRow from './ServerRow.jsx';
 
 const flaggedFirst = (a, b) => b.flags.length - a.flags.length;
@@ -49,7 +49,7 @@ export default function ServerList({ groups, servers, onRefresh }) {
     <>
       <ListTools>
         <OfflineBanner />
-        {(servers.length >= WORTH_SEARCHING || search !== '') && (
+        {(servers.length >= MIN_SEARCHABLE_COUNT || search !== '') && (
           <SearchField
             label="Search servers"
             value={search}

@@ -1,81 +1,78 @@
-import { useTheme } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Easing,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADIUS } from '../../theme/metrics.js';
+import useAnnouncement from '../../hooks/useAnnouncement.js';
+import useBackButton from '../../hooks/useBackButton.js';
+import { TARGET } from '../../theme/metrics.js';
+import IconButton from '../IconButton.jsx';
 import Text from '../Text.jsx';
+import BottomPanel from './BottomPanel.jsx';
 
-const RISE = { from: 320, durationMs: 240 };
-
-function useRise() {
-  const [drop] = useState(() => new Animated.Value(RISE.from));
-  const [isReduced, setIsReduced] = useState(null);
-
-  useEffect(() => {
-    if (isReduced === null) {
-      AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-      return undefined;
-    }
-    const rise = Animated.timing(drop, {
-      toValue: 0,
-      duration: isReduced ? 0 : RISE.durationMs,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    });
-    rise.start();
-    return () => rise.stop();
-  }, [drop, isReduced]);
-
-  return { transform: [{ translateY: drop }] };
-}
-
-/** A panel that rises from the bottom. `footer` does not scroll with the rest. */
-export default function Sheet({ title, message, footer, style, children }) {
-  const { colors } = useTheme();
+/**
+ * A modal bottom sheet. `onCancel` adds a close button. `onDismiss` handles a
+ * tap on the backdrop and Android's back button.
+ */
+export default function Sheet({
+  title,
+  message,
+  onCancel,
+  onDismiss = onCancel,
+  children,
+  ...panelProps
+}) {
   const insets = useSafeAreaInsets();
-  const rise = useRise();
+  useAnnouncement(title);
+  useBackButton(onDismiss);
+
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onDismiss();
+    }
+  }
+
   return (
-    <Animated.View
-      style={[
-        styles.sheet,
-        { backgroundColor: colors.card, paddingBottom: insets.bottom },
-        rise,
-        style,
-      ]}
-    >
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, footer && styles.aboveFooter]}
+    <>
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        onPress={handleBackdropPress}
+        style={[styles.fill, { minHeight: insets.top + TARGET }]}
+      />
+      <BottomPanel
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={() => onDismiss()}
+        {...panelProps}
       >
-        {title && (
-          <View style={styles.head}>
-            <Text variant="heading">{title}</Text>
-            {message && <Text tone="muted">{message}</Text>}
+        <View style={styles.header}>
+          <View style={styles.titleRow}>
+            <Text variant="heading" style={styles.fill}>
+              {title}
+            </Text>
+            {onCancel && (
+              <View style={styles.closeButton}>
+                <IconButton
+                  icon="close"
+                  label="Cancel"
+                  tone="muted"
+                  onPress={() => onCancel()}
+                />
+              </View>
+            )}
           </View>
-        )}
+          {message && <Text tone="muted">{message}</Text>}
+        </View>
         {children}
-      </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
-    </Animated.View>
+      </BottomPanel>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: RADIUS.large,
-    borderTopRightRadius: RADIUS.large,
-  },
-  content: { gap: 16, padding: GUTTER },
-  head: { gap: 4 },
-  aboveFooter: { paddingBottom: 8 },
-  footer: { padding: GUTTER, paddingTop: 12 },
+  fill: { flex: 1 },
+  header: { gap: 10 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 16 },
+  // Aligns the icon, not its larger touch target, with the title and gutter.
+  closeButton: { margin: -10 },
 });

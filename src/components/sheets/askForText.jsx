@@ -1,10 +1,8 @@
 import { useForm } from 'react-hook-form';
 import useSubmit from '../../hooks/useSubmit.js';
 import { openSheet } from '../../stores/useSheetStore.js';
-import Button from '../Button.jsx';
 import Field from '../Field.jsx';
-import SubmitButton from '../SubmitButton.jsx';
-import Sheet from './Sheet.jsx';
+import FormSheet from './FormSheet.jsx';
 
 function TextSheet({
   title,
@@ -21,7 +19,14 @@ function TextSheet({
     form,
   );
   return (
-    <Sheet title={title} message={message}>
+    <FormSheet
+      title={title}
+      message={message}
+      submitTitle={submitTitle}
+      submission={submission}
+      isDirty={form.formState.isDirty}
+      close={close}
+    >
       <Field
         control={form.control}
         autoFocus
@@ -29,9 +34,7 @@ function TextSheet({
         onSubmitEditing={() => submission.submit()}
         {...field}
       />
-      <SubmitButton title={submitTitle} submission={submission} />
-      <Button kind="plain" title="Cancel" onPress={close} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -2,52 +2,49 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openSheet } from '../../stores/useSheetStore.js';
 import matchesSearch from '../../utils/matchesSearch.js';
-import Button from '../Button.jsx';
 import Icon from '../Icon.jsx';
 import Row from '../Row.jsx';
-import SearchField, { WORTH_SEARCHING } from '../SearchField.jsx';
+import SearchField, { MIN_SEARCHABLE_COUNT } from '../SearchField.jsx';
 import Text from '../Text.jsx';
 import Sheet from './Sheet.jsx';
 
-const MOST_SHOWN = 50;
+const MAX_VISIBLE_OPTIONS = 50;
 
 function Menu({ title, options, selected, close }) {
   const [search, setSearch] = useState('');
-  const isLong = options.length >= WORTH_SEARCHING;
+  const isLong = options.length >= MIN_SEARCHABLE_COUNT;
   const matches = options.filter(({ label, detail }) =>
     matchesSearch(search, label, detail),
   );
-  const leftOut = matches.length - MOST_SHOWN;
+  const omittedCount = matches.length - MAX_VISIBLE_OPTIONS;
   return (
-    <Sheet
-      title={title}
-      style={isLong && styles.long}
-      footer={<Button kind="outline" title="Cancel" onPress={close} />}
-    >
+    <Sheet title={title} style={isLong && styles.long} onCancel={close}>
       {isLong && (
         <SearchField label="Search" value={search} onChange={setSearch} />
       )}
       <View>
-        {matches.slice(0, MOST_SHOWN).map(({ value, label, detail, icon }) => (
-          <Row
-            key={value}
-            title={label}
-            detail={detail}
-            icon={icon}
-            label={value === selected ? `${label}, selected` : undefined}
-            trailing={value === selected && <Icon name="check" />}
-            onPress={() => close(value)}
-          />
-        ))}
+        {matches
+          .slice(0, MAX_VISIBLE_OPTIONS)
+          .map(({ value, label, detail, icon }) => (
+            <Row
+              key={value}
+              title={label}
+              detail={detail}
+              icon={icon}
+              label={value === selected ? `${label}, selected` : undefined}
+              trailing={value === selected && <Icon name="check" />}
+              onPress={() => close(value)}
+            />
+          ))}
       </View>
       {matches.length === 0 && (
         <Text variant="detail" center>
           Nothing has that name.
         </Text>
       )}
-      {leftOut > 0 && (
+      {omittedCount > 0 && (
         <Text variant="detail" center>
-          Search to find the other {leftOut}.
+          Search to find the other {omittedCount}.
         </Text>
       )}
     </Sheet>

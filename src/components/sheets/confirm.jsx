@@ -3,7 +3,7 @@ import { openSheet } from '../../stores/useSheetStore.js';
 import Button from '../Button.jsx';
 import Sheet from './Sheet.jsx';
 
-function Question({
+function ConfirmSheet({
   title,
   message,
   confirmTitle,
@@ -15,8 +15,9 @@ function Question({
     <Sheet
       title={title}
       message={message}
+      onDismiss={close}
       footer={
-        <View style={styles.answers}>
+        <View style={styles.buttons}>
           <Button
             title={confirmTitle}
             tone={destructive ? 'danger' : 'primary'}
@@ -31,7 +32,7 @@ function Question({
 
 /** Asks a yes-or-no question. Dismissing it means no. */
 export default async function confirm(question) {
-  return (await openSheet(Question, question)) === true;
+  return (await openSheet(ConfirmSheet, question)) === true;
 }
 
-const styles = StyleSheet.create({ answers: { gap: 12 } });
+const styles = StyleSheet.create({ buttons: { gap: 12 } });

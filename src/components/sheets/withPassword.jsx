@@ -2,12 +2,10 @@ import { useForm } from 'react-hook-form';
 import useSubmit from '../../hooks/useSubmit.js';
 import { openSheet } from '../../stores/useSheetStore.js';
 import SilentError from '../../utils/SilentError.js';
-import Button from '../Button.jsx';
-import Field from '../Field.jsx';
-import SubmitButton from '../SubmitButton.jsx';
-import Sheet from './Sheet.jsx';
+import PasswordField from '../signIn/PasswordField.jsx';
+import FormSheet from './FormSheet.jsx';
 
-const WORTH_ANOTHER_TRY = ['offline', 'tooMany', 'unavailable'];
+const RETRYABLE_ERROR_CODES = ['offline', 'tooMany', 'unavailable'];
 
 function PasswordSheet({ call, close }) {
   const form = useForm({ defaultValues: { password: '' } });
@@ -17,7 +15,7 @@ function PasswordSheet({ call, close }) {
     } catch (error) {
       if (error.code === 'wrongPassword') {
         form.setError('password', { message: error.message });
-      } else if (WORTH_ANOTHER_TRY.includes(error.code)) {
+      } else if (RETRYABLE_ERROR_CODES.includes(error.code)) {
         throw error;
       } else {
         close({ error });
@@ -26,24 +24,19 @@ function PasswordSheet({ call, close }) {
   }, form);
 
   return (
-    <Sheet
+    <FormSheet
       title="Confirm your password"
       message="This change affects who can reach your servers."
+      submitTitle="Confirm"
+      submission={submission}
+      close={close}
     >
-      <Field
+      <PasswordField
         control={form.control}
-        name="password"
-        label="Password"
-        secret
         autoFocus
-        autoComplete="current-password"
-        returnKeyType="done"
-        problem={typed => (typed ? undefined : 'Enter your password.')}
         onSubmitEditing={() => submission.submit()}
       />
-      <SubmitButton title="Confirm" submission={submission} />
-      <Button kind="plain" title="Cancel" onPress={close} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { OWNER } from '../../../dev/fakes/service.js';
 import { renderApp, signedInWorld } from './renderApp.jsx';
 import { openTab, press, type } from './user.js';

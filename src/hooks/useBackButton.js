@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Calls `onPress` for Android's back button. The last hook to mount wins. */
+export default function useBackButton(onPress) {
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handlePress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}

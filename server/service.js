@@ -4,6 +4,7 @@ import { registerApi } from './http/api.js';
 import { answerWithJson } from './http/errorHandler.js';
 import { startBackground } from './jobs/background.js';
 import { MAX_APP_BODY_BYTES } from './limits.js';
+import { attachSocketServer } from './realtime/socketServer.js';
 
 /**
  * Returns a Fastify instance that is ready to listen. `logger` is Fastify's
@@ -23,6 +24,7 @@ export async function createService({ logger, ...world }) {
   });
   const context = await createContext({ ...world, log: app.log });
   await registerApi(app, context);
+  attachSocketServer(app, context);
 
   const stopBackground = await startBackground(context);
   app.addHook('preClose', async () => {

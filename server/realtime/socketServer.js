@@ -1,8 +1,15 @@
-import { refusalFor } from '../http/errorHandler.js';
-import { MAX_SOCKET_MESSAGES_PER_BEAT } from '../limits.js';
+import { WebSocketServer } from 'ws';
+import { Refusal } from '../http/refusals.js';
+import {
+  MAX_SOCKET_MESSAGE_BYTES,
+  MAX_SOCKET_MESSAGES_PER_BEAT,
+} from '../limits.js';
+import { logFailure } from '../logFailure.js';
 import { isOlderThan, MINUTE } from '../time.js';
 import { CLOSE, sendText } from './phones.js';
 
+const SOCKET_PATH = '/v1/socket';
+const CLOSE_TIMEOUT_MS = 2000;
 const HELLO_WITHIN_MS = 30_000;
 const BEAT_MS = 60_000;
 const CHECK_TOKEN_EVERY_SEC = 5 * MINUTE;
@@ -84,23 +91,52 @@ class Conversation {
   }
 }
 
-export async function socketRoute(app, { context }) {
-  const options = { websocket: true, schema: { hide: true } };
+function closeWithError(log, socket, error) {
+  if (error instanceof Refusal) {
+    const closeCode = error.status === 401 ? CLOSE.signedOut : CLOSE.tryLater;
+    socket.close(closeCode, error.code);
+  } else {
+    logFailure(log, SOCKET_PATH, error);
+    socket.close(CLOSE.tryLater, 'unavailable');
+  }
+}
 
-  app.get('/v1/socket', options, (socket, request) => {
-    const conversation = new Conversation(context, socket);
-    const heart = setInterval(() => conversation.beat(), BEAT_MS);
+function handleConnection(context, socket) {
+  const conversation = new Conversation(context, socket);
+  const heartbeatTimer = setInterval(() => conversation.beat(), BEAT_MS);
 
-    function hangUp(error) {
-      const { status, code } = refusalFor(error, request);
-      socket.close(status === 401 ? CLOSE.signedOut : CLOSE.tryLater, code);
-    }
+  socket.on('message', data =>
+    conversation
+      .hear(data)
+      .catch(error => closeWithError(context.log, socket, error)),
+  );
+  socket.on('pong', () => (conversation.awaitsPong = false));
+  // On a protocol error, ws itself closes the socket with the matching code.
+  socket.on('error', () => {});
+  socket.on('close', () => {
+    clearInterval(heartbeatTimer);
+    clearTimeout(conversation.helloTimer);
+  });
+}
 
-    socket.on('message', data => conversation.hear(data).catch(hangUp));
-    socket.on('pong', () => (conversation.awaitsPong = false));
-    socket.on('close', () => {
-      clearInterval(heart);
-      clearTimeout(conversation.helloTimer);
-    });
+/**
+ * Serves the phones' WebSocket on `app`'s port. Upgrades bypass Fastify's
+ * router, which would retain a request and a reply for each open socket.
+ */
+export function attachSocketServer(app, context) {
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: SOCKET_PATH,
+    maxPayload: MAX_SOCKET_MESSAGE_BYTES,
+    closeTimeout: CLOSE_TIMEOUT_MS,
+  });
+  const acceptSocket = socket => handleConnection(context, socket);
+
+  app.server.on('upgrade', (request, connection, head) =>
+    socketServer.handleUpgrade(request, connection, head, acceptSocket),
+  );
+  app.addHook('preClose', async () => {
+    socketServer.close();
+    socketServer.clients.forEach(socket => socket.close());
   });
 }

@@ -1,4 +1,4 @@
-/** The production entry: `node server/main.js`. */
+/** The production entry point, run by `npm start --workspace server`. */
 import { migrate } from './database/migrate.js';
 import { createPool } from './database/pool.js';
 import { createMailer } from './mail/mailer.js';

@@ -20,6 +20,14 @@ class Fragment {
 /** A piece of SQL to nest in a query. Any other value becomes a parameter. */
 export const sql = (strings, ...parts) => new Fragment(strings, parts);
 
+/**
+ * An array parameter whose length is hidden from the planner. PostgreSQL then
+ * reuses the statement's generic plan instead of replanning on every call.
+ * `arrayType` is a fragment, such as sql`uuid[]`.
+ */
+export const bindArray = (values, arrayType) =>
+  sql`(SELECT ${values}::${arrayType})::${arrayType}`;
+
 const statementNames = new Map();
 
 function statementName(text) {

@@ -1,4 +1,5 @@
 import { batched } from '../database/batched.js';
+import { bindArray, sql } from '../database/sql.js';
 import { Refusal } from '../http/refusals.js';
 import { sha256Hex } from '../sealing/secrets.js';
 import { DAY, isOlderThan, MINUTE } from '../time.js';
@@ -10,7 +11,7 @@ async function readByTokenHash({ db }, hashes) {
   const rows = await db.rows`
     SELECT hash, d.id, d.account_id, d.password_counts_until, d.sealed,
       d.sealed_seen, r.token_hash IS NOT NULL AS revoked
-    FROM unnest(${hashes}::text[]) hash
+    FROM unnest(${bindArray(hashes, sql`text[]`)}) hash
     LEFT JOIN devices d ON d.token_hash = decode(hash, 'hex') AND NOT d.revoked
     LEFT JOIN revoked_tokens r ON r.token_hash = decode(hash, 'hex')`;
   return new Map(rows.map(row => [row.hash, row]));

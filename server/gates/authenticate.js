@@ -1,18 +1,17 @@
 import { batched } from '../database/batched.js';
+import { bindArray, sql } from '../database/sql.js';
 import { Refusal } from '../http/refusals.js';
-import { fromHex, sha256Hex } from '../sealing/secrets.js';
+import { sha256Hex } from '../sealing/secrets.js';
 
 async function readBySecretHash({ db }, hashes) {
   const rows = await db.rows`
     SELECT hash, s.id, s.group_id, s.held_revision, s.guard, s.sealed,
       s.sealed_report, s.sealed_contact, g.mode, g.revision, g.owner_id,
       r.sealed AS sealed_release
-    FROM unnest(${hashes}::text[], ${hashes.map(
-    fromHex,
-  )}::bytea[]) h (hash, bytes)
-    LEFT JOIN servers s ON s.secret_hash = bytes
+    FROM unnest(${bindArray(hashes, sql`text[]`)}) hash
+    LEFT JOIN servers s ON s.secret_hash = decode(hash, 'hex')
     LEFT JOIN groups g ON g.id = s.group_id
-    LEFT JOIN released_servers r ON r.secret_hash = bytes`;
+    LEFT JOIN released_servers r ON r.secret_hash = decode(hash, 'hex')`;
   return new Map(rows.map(row => [row.hash, row]));
 }
 

@@ -11,9 +11,11 @@ export function expireLogins(context, reason, filter) {
 }
 
 export function expireOverdue(context) {
-  const overdue = sql`id IN (
+  // ARRAY() evaluates the subquery once. With IN, a plan that expects few
+  // pending rows repeats it for each one, which is quadratic during a burst.
+  const overdue = sql`id = ANY(ARRAY(
     SELECT id FROM logins
     WHERE status = 'pending' AND expires_at <= ${context.clock.now()}
-    LIMIT 5000 FOR UPDATE SKIP LOCKED)`;
+    LIMIT 5000 FOR UPDATE SKIP LOCKED))`;
   return expireLogins(context, 'timeout', overdue);
 }

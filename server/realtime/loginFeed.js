@@ -1,4 +1,5 @@
 import { batched } from '../database/batched.js';
+import { bindArray, sql } from '../database/sql.js';
 import { presentLogin } from '../logins/present.js';
 
 async function readWithAudience({ db }, ids) {
@@ -6,7 +7,7 @@ async function readWithAudience({ db }, ids) {
     SELECT l.*, (
       SELECT json_object_agg(d.id, d.account_id)
       FROM group_devices d WHERE d.group_id = l.group_id) AS audience
-    FROM login_details l WHERE l.id = ANY(${ids})`;
+    FROM login_details l WHERE l.id = ANY(${bindArray(ids, sql`uuid[]`)})`;
   return new Map(rows.map(row => [row.id, row]));
 }
 

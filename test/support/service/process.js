@@ -1,15 +1,19 @@
+import { readFileSync } from 'node:fs';
 import { startProgram } from '../../../dev/program.js';
 import { createClient } from './client.js';
 
-/** Runs the production entry with the settings of `makeSurroundings`. */
-export const spawnService = (surroundings, env) =>
-  startProgram([process.execPath, 'server/main.js'], {
+const { scripts } = JSON.parse(readFileSync('server/package.json', 'utf8'));
+
+/** Runs the production start script. `overrides` replace variables of `env`. */
+export const spawnService = ({ env }, overrides) =>
+  startProgram(['sh', '-c', scripts.start], {
+    cwd: 'server',
     env: {
       ...process.env,
-      ...surroundings.env,
+      ...env,
       HOST: '127.0.0.1',
       PORT: 0,
-      ...env,
+      ...overrides,
     },
   });
 

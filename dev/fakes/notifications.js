@@ -36,6 +36,7 @@ export function createFakeNotifications() {
     showRequest: show('request'),
     showNotice: show('notice'),
     dismiss: async id => setShown(without(id)),
+    dismissAll: async () => setShown([]),
     shownRequestIds: async () =>
       tray.shown.filter(each => each.kind === 'request').map(each => each.id),
     onOpen(listener) {

@@ -84,6 +84,8 @@ export default {
 
   dismiss: id => inOrder(() => notifee.cancelDisplayedNotification(id)),
 
+  dismissAll: () => inOrder(() => notifee.cancelDisplayedNotifications()),
+
   async shownRequestIds() {
     const shown = await inOrder(() => notifee.getDisplayedNotifications());
     return shown.map(item => requestIdOf(item.notification)).filter(Boolean);

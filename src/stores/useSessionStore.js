@@ -1,4 +1,5 @@
 import { world } from '../services/world.js';
+import { isInFront } from '../utils/appState.js';
 import createStore, {
   wipeAccountStores,
   wipeSessionStores,
@@ -8,6 +9,12 @@ import usePreferencesStore from './usePreferencesStore.js';
 // One entry holds it all, so a token is never sent to another service.
 const ENTRY = 'session';
 const ENTRY_VERSION = 1;
+
+const SIGNED_OUT_NOTICE = {
+  id: 'signedOut',
+  title: 'This phone was signed out',
+  body: 'It gets no login requests until you sign in again.',
+};
 
 const useSessionStore = createStore({ until: 'accountLeaves' }, () => ({
   baseUrl: null,
@@ -63,27 +70,31 @@ export async function startSession(reply) {
   useSessionStore.setState({ ...session, isNew: reply.isNew, endedBy: null });
 }
 
-/** Leaves nothing of the account on the phone. */
+/** Deletes the account's secrets, cached data and notifications from the phone. */
 export async function forgetAccount(endedBy = null) {
   aimApi();
   wipeAccountStores();
   useSessionStore.setState({ endedBy });
   await world.secureStore.remove(ENTRY);
+  await world.notifications.dismissAll();
 }
 
 /**
- * Follows a 401. Only the service's word that this device is revoked costs the
- * offline secret: a lapsed token must not lock anyone out of their servers.
+ * Handles a 401. Only the `code` 'deviceRevoked' deletes the offline secret,
+ * because an expired token must not lock the user out of their servers.
  */
 export async function endSession(code) {
   if (code === 'deviceRevoked') {
     await forgetAccount(code);
-    return;
+  } else {
+    aimApi();
+    useSessionStore.setState({ token: null, endedBy: 'unauthorized' });
+    wipeSessionStores();
+    await save(useSessionStore.getState());
   }
-  aimApi();
-  useSessionStore.setState({ token: null, endedBy: 'unauthorized' });
-  wipeSessionStores();
-  await save(useSessionStore.getState());
+  if (!isInFront()) {
+    await world.notifications.showNotice(SIGNED_OUT_NOTICE);
+  }
 }
 
 /** Resolves to false if the service could not be told. */

@@ -92,6 +92,17 @@ describe('with no screen', () => {
     expect(world.notifications.shown).toMatchObject([notice]);
   });
 
+  test('a revoked phone replaces its notices with a signed-out notice', async () => {
+    const world = await startInBackground();
+    await outside(() =>
+      world.service.sendNotice({ title: 'Key used on web-1' }),
+    );
+    await outside(() => world.service.revokeDevice(world.session.deviceId));
+    expect(world.notifications.shown).toMatchObject([
+      { title: 'This phone was signed out' },
+    ]);
+  });
+
   test('a revoked phone clears its tray and stops listening', async () => {
     const world = await startInBackground();
     await raise(world);

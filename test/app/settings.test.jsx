@@ -52,6 +52,15 @@ test('signing out revokes the phone and leaves nothing of the account on it', as
   expect(service.state.devices[0].revoked).toBe(true);
 });
 
+test('signing out dismisses notices, which can name servers', async () => {
+  const { world, service } = await startOnTab('Settings');
+  await outside(() => service.sendNotice({ title: 'Key used on web-1' }));
+  expect(world.notifications.shown).toHaveLength(1);
+  await press('Sign out');
+  await press('Sign out');
+  expect(world.notifications.shown).toEqual([]);
+});
+
 test('signing out offline says that the phone is still to be revoked', async () => {
   const { world } = await startUsedPhone();
   await outside(() => world.network.set({ connected: false }));

@@ -18,6 +18,14 @@ describe.each(['android', 'ios'])('notifications on %s', os => {
     expect(await notifications.shownRequestIds()).toEqual(['request-2']);
   });
 
+  test('dismissAll removes requests and notices', async () => {
+    const { notifications, tray } = startNotifications(os);
+    await notifications.showRequest(REQUEST);
+    await notifications.showNotice(NOTICE);
+    await notifications.dismissAll();
+    expect(tray.size).toBe(0);
+  });
+
   test('a request decided at once elsewhere leaves nothing behind', async () => {
     const { notifications, tray } = startNotifications(os);
     await Promise.all([

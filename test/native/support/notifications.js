@@ -18,6 +18,7 @@ function createNotifeeModule(tray) {
     getInitialNotification: async () => null,
     displayNotification: async shown => tray.set(shown.id, shown),
     cancelDisplayedNotification: async id => tray.delete(id),
+    cancelDisplayedNotifications: async () => tray.clear(),
     cancelAllNotificationsWithIds: async ([id]) => tray.delete(id),
     getDisplayedNotifications: async () =>
       [...tray].map(([id, notification]) => ({ id, notification })),

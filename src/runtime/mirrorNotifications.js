@@ -5,13 +5,14 @@ import useRequestsStore from '../stores/useRequestsStore.js';
 import { isInFront, onResume } from '../utils/appState.js';
 import { loginName, loginOrigin } from '../utils/loginText.js';
 
-/** Shows one notification for each waiting request. Returns its stop. */
+/** Keeps one notification per pending request. Returns a cleanup function. */
 export default function mirrorNotifications() {
   const { notifications } = world;
-  const announced = new Set();
+  const notifiedIds = new Set();
   let queue = Promise.resolve();
+  let latestRequests;
 
-  async function announce(request) {
+  async function showNotification(request) {
     await notifications.showRequest({
       id: request.id,
       title: `SSH login: ${loginName(request)}`,
@@ -19,36 +20,44 @@ export default function mirrorNotifications() {
       timeoutMs: Math.max(1, Date.parse(request.expiresAt) - serviceNow()),
       quiet: request.quiet || isInFront(),
     });
-    announced.add(request.id);
+    notifiedIds.add(request.id);
   }
 
-  async function mirror(waiting) {
-    const hasEnded = id => !waiting.some(each => each.id === id);
-    const fresh = waiting.filter(({ id }) => !announced.has(id));
-    await Promise.allSettled(fresh.map(announce));
-    // The system's list also has those that an earlier run of the app showed.
-    const shown = await notifications.shownRequestIds();
-    for (const id of new Set([...announced, ...shown].filter(hasEnded))) {
-      announced.delete(id);
-      await notifications.dismiss(id);
+  async function syncNotifications(requests) {
+    const newRequests = requests.filter(({ id }) => !notifiedIds.has(id));
+    await Promise.allSettled(newRequests.map(showNotification));
+
+    // The system's list includes notifications from an earlier app process.
+    const shownIds = await notifications.shownRequestIds();
+    const pendingIds = new Set(requests.map(({ id }) => id));
+    for (const id of new Set([...notifiedIds, ...shownIds])) {
+      if (!pendingIds.has(id)) {
+        notifiedIds.delete(id);
+        await notifications.dismiss(id);
+      }
     }
   }
 
-  // In turn, or a dismissal could overtake the showing that it undoes. What
-  // fails is tried again at the next change.
-  function enqueue(waiting) {
-    queue = queue.then(() => mirror(waiting)).catch(() => {});
+  // Syncs run serially, so that a dismissal cannot precede its notification.
+  // A superseded sync is skipped, and a failed one is retried by the next.
+  function enqueueSync(requests) {
+    latestRequests = requests;
+    queue = queue
+      .then(() => requests === latestRequests && syncNotifications(requests))
+      .catch(() => {});
   }
 
   checkDelivery();
-  const stops = [
+  const unsubscribers = [
     onResume(checkDelivery),
-    useRequestsStore.subscribe(({ waiting }, before) => {
-      if (waiting !== before.waiting) {
-        enqueue(waiting);
+    useRequestsStore.subscribe(({ waiting }, previous) => {
+      if (waiting !== previous.waiting) {
+        enqueueSync(waiting);
       }
     }),
-    () => enqueue([]),
   ];
-  return () => stops.forEach(stop => stop());
+  return () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    enqueueSync([]);
+  };
 }

@@ -24,7 +24,6 @@ export function createApi({ timeoutMs } = {}) {
     resetPassword: body => post('/auth/reset', body),
     signOut: () => post('/auth/sign-out'),
 
-    getAccount: () => get('/account'),
     changePassword: body => post('/account/password', body),
     requestDeletion: body => post('/account/deletion', body),
 

@@ -7,11 +7,11 @@ const MAX_ENDED_KEPT = 200;
 export const hasTimeLeft = request =>
   Date.parse(request.expiresAt) > serviceNow();
 
-// Silenced ones go last, so that a flood neither buries nor moves the rest.
-const listOrder = (a, b) =>
-  a.quiet - b.quiet || a.createdAt.localeCompare(b.createdAt);
+// Silenced requests sort last, so that a flood does not move the others.
+const compareRequests = (a, b) =>
+  a.quiet - b.quiet || Date.parse(a.createdAt) - Date.parse(b.createdAt);
 
-const holds = (requests, id) => requests.some(each => each.id === id);
+const collectIds = requests => new Set(requests.map(request => request.id));
 
 /**
  * `waiting` is the pending logins. `ended` remembers how recent ones ended, so
@@ -19,25 +19,25 @@ const holds = (requests, id) => requests.some(each => each.id === id);
  * a request is worthless two minutes later.
  */
 const useRequestsStore = createRemoteStore(
-  { load: readList, subjects: ['requests', 'groups'] },
+  { load: loadRequests, subjects: ['requests', 'groups'] },
   () => ({ waiting: [], ended: [] }),
 );
 
 function setWaiting(requests, ended = useRequestsStore.getState().ended) {
+  const endedIds = collectIds(ended);
   const waiting = requests
-    .filter(each => hasTimeLeft(each) && !holds(ended, each.id))
-    .sort(listOrder);
+    .filter(request => hasTimeLeft(request) && !endedIds.has(request.id))
+    .sort(compareRequests);
   useRequestsStore.setState({ waiting, ended });
 }
 
-async function readList(get) {
-  const before = get().waiting;
+async function loadRequests(get) {
+  const initialRequests = get().waiting;
   const { requests } = await world.api.listRequests();
-  // The list may have been drawn up before these were pushed.
-  const newer = get().waiting.filter(
-    ({ id }) => !holds(before, id) && !holds(requests, id),
-  );
-  setWaiting([...requests, ...newer]);
+  // Requests pushed while the call was in flight may be missing from its reply.
+  const knownIds = collectIds([...initialRequests, ...requests]);
+  const pushedRequests = get().waiting.filter(({ id }) => !knownIds.has(id));
+  setWaiting([...requests, ...pushedRequests]);
   return requests;
 }
 

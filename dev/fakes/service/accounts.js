@@ -51,8 +51,6 @@ export function revoke(state, account, isChosen) {
 }
 
 export const accountCalls = {
-  getAccount: ({ account }) => showAccount(account),
-
   signOut({ state, account, device }) {
     revoke(state, account, each => each === device);
   },

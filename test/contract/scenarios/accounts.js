@@ -7,7 +7,7 @@ export default {
   async 'signing up, in and out'({ newPhone, mailedCode }) {
     const email = 'newcomer@example.com';
     const visitor = newPhone();
-    await refused('unauthorized', visitor.getAccount());
+    await refused('unauthorized', visitor.listDevices());
     await refused('invalid', visitor.signUp({ email: 'nobody', password }));
     await refused('invalid', visitor.signUp({ email, password: 'short' }));
 
@@ -21,7 +21,7 @@ export default {
     await refused('wrongCode', visitor.verify({ ticket, code: wrong, device }));
     const phone = newPhone(await visitor.verify({ ticket, code, device }));
     await refused('ticketExpired', visitor.verify({ ticket, code, device }));
-    await phone.getAccount();
+    await phone.listDevices();
 
     await refused(
       'wrongPassword',
@@ -30,7 +30,7 @@ export default {
     await phone.changePassword({ password, newPassword });
     await refused('wrongCredentials', visitor.signIn({ email, password }));
     await phone.signOut();
-    await refused('deviceRevoked', phone.getAccount());
+    await refused('deviceRevoked', phone.listDevices());
   },
 
   async 'revoking a lost phone'({ signUp, signIn, forgetPasswords }) {
@@ -90,7 +90,7 @@ export default {
     await phone.invite(phone.groupId, { email: member.email, role: 'member' });
     await refused('invalid', phone.requestDeletion({ email: member.email }));
     await phone.requestDeletion({ email: 'Leaver@example.com ' });
-    await refused('deviceRevoked', phone.getAccount());
+    await refused('deviceRevoked', phone.listDevices());
     await member.listGroups();
   },
 };

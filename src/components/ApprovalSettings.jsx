@@ -29,32 +29,37 @@ function notificationState(permission) {
 
 export default function ApprovalSettings() {
   const { notifications, systemSettings } = world;
-  const confirms = usePreferencesStore(state => state.confirmBeforeApprove);
+  const isConfirmationOn = usePreferencesStore(
+    state => state.confirmBeforeApprove,
+  );
   const { permission, batteryRestricted } = useDeliveryStore();
-  const leavesTheApp = <Icon name="open-in-new" size={20} tone="outline" />;
+  const externalLinkIcon = <Icon name="open-in-new" size={20} tone="outline" />;
   return (
     <Section icon="shield-check-outline" title="Approving">
       <SwitchRow
+        icon="fingerprint"
         title="Confirm before approving"
-        detail="Ask for fingerprint, face or passcode."
-        value={confirms}
+        detail="Ask for fingerprint, face or passcode, also for offline codes."
+        value={isConfirmationOn}
         onChange={value => attempt(() => setConfirmation(value))}
       />
       <Row
+        icon="bell-outline"
         title="Notifications"
         detail={notificationState(permission)}
-        trailing={leavesTheApp}
+        trailing={externalLinkIcon}
         onPress={() => attempt(() => systemSettings.openNotificationSettings())}
       />
       {notifications.listensInBackground && (
         <Row
+          icon="battery-outline"
           title="Battery optimisation"
           detail={
             batteryRestricted
               ? 'It can delay requests. Exempt Shellnod from it.'
               : 'Shellnod is exempt, so requests reach a sleeping phone.'
           }
-          trailing={leavesTheApp}
+          trailing={externalLinkIcon}
           onPress={() => attempt(() => systemSettings.openBatterySettings())}
         />
       )}

@@ -18,6 +18,7 @@ export default function Banner({
   title,
   message,
   actions = [],
+  maxFontScale,
 }) {
   const { colors } = useTheme();
   const isError = tone === 'danger';
@@ -30,12 +31,21 @@ export default function Banner({
       <Icon name={icon} size={20} tone={tone} />
       <View style={styles.lines}>
         {title && (
-          <Text variant="detail" tone={tone} bold>
+          <Text
+            variant="detail"
+            maxFontSizeMultiplier={maxFontScale}
+            tone={tone}
+            bold
+          >
             {title}
           </Text>
         )}
         {message && (
-          <Text variant="detail" tone="text">
+          <Text
+            variant="detail"
+            maxFontSizeMultiplier={maxFontScale}
+            tone="text"
+          >
             {message}
           </Text>
         )}

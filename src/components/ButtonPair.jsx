@@ -1,15 +1,14 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
-const STACK_ABOVE_FONT_SCALE = 1.25;
+import { StyleSheet, View } from 'react-native';
+import useLargeText from '../hooks/useLargeText.js';
 
 /** Buttons side by side at equal width, or stacked when the text is large. */
 export default function ButtonPair({ children }) {
-  const fits = useWindowDimensions().fontScale <= STACK_ABOVE_FONT_SCALE;
+  const isHorizontal = !useLargeText();
   return (
-    <View style={[styles.pair, fits && styles.sideBySide]}>
+    <View style={[styles.pair, isHorizontal && styles.sideBySide]}>
       {Children.map(children, button => (
-        <View style={fits && styles.half}>{button}</View>
+        <View style={isHorizontal && styles.half}>{button}</View>
       ))}
     </View>
   );

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import useAnnouncement from '../hooks/useAnnouncement.js';
 import { MONO, RADIUS } from '../theme/metrics.js';
+import FieldLabel from './FieldLabel.jsx';
 import Icon from './Icon.jsx';
 import IconButton from './IconButton.jsx';
 import Text from './Text.jsx';
@@ -30,19 +31,17 @@ export default function Field({
     rules: { validate: (text, values) => problem?.(text ?? '', values) },
   });
   const error = fieldState.error?.message;
-  const restingEdge = focused ? colors.primary : colors.outline;
-  const edge = error ? colors.danger : restingEdge;
+  const normalBorderColor = focused ? colors.primary : colors.outline;
+  const borderColor = error ? colors.danger : normalBorderColor;
   useAnnouncement(error);
 
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="detail" tone="text" bold>
-        {label}
-      </Text>
+      <FieldLabel>{label}</FieldLabel>
       <View
         style={[
           styles.box,
-          { borderColor: edge, outlineColor: edge },
+          { borderColor, outlineColor: borderColor },
           focused && styles.focused,
         ]}
       >
@@ -60,6 +59,10 @@ export default function Field({
           }}
           autoCapitalize="none"
           autoCorrect={false}
+          // Keeps the keyboard open while the focus moves to the next field.
+          submitBehavior={
+            input.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'
+          }
           secureTextEntry={secret && !revealed}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}

@@ -1,8 +1,7 @@
-import { useTheme } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { RefreshControl, StyleSheet } from 'react-native';
-import useSubmit from '../hooks/useSubmit.js';
+import { StyleSheet } from 'react-native';
 import { GUTTER } from '../theme/metrics.js';
+import PullToRefresh from './PullToRefresh.jsx';
 
 const idOf = item => item.id;
 
@@ -10,23 +9,16 @@ const idOf = item => item.id;
 const NO_ANCHOR = { disabled: true };
 
 /** A long list of rows with ids, in a screen that does not scroll by itself. */
-export default function List({ onRefresh, ...list }) {
-  const { colors } = useTheme();
-  const pull = useSubmit(() => onRefresh());
+export default function List({ onRefresh, ...listProps }) {
   return (
     <FlashList
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_ANCHOR}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={pull.busy}
-          onRefresh={pull.submit}
-          tintColor={colors.muted}
-        />
-      }
-      {...list}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      {...listProps}
     />
   );
 }

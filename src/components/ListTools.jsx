@@ -7,5 +7,5 @@ export default function ListTools({ children }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 4 },
+  tools: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 8 },
 });

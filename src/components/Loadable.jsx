@@ -1,13 +1,12 @@
-import { useTheme } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useSlow from '../hooks/useSlow.js';
 import useSubmit from '../hooks/useSubmit.js';
 import EmptyState from './EmptyState.jsx';
 import SlowNote from './SlowNote.jsx';
+import Spinner from './Spinner.jsx';
 
-/** Calls `children` with a remote's data, and stands in until there is some. */
+/** Renders `children(remote.data)`, or a loading or error state while it is null. */
 export default function Loadable({ remote, children }) {
-  const { colors } = useTheme();
   const { data, error, refresh } = remote;
   const slow = useSlow(data === null && !error);
   const retry = useSubmit(() => refresh());
@@ -28,11 +27,7 @@ export default function Loadable({ remote, children }) {
   }
   return (
     <View style={styles.waiting}>
-      <ActivityIndicator
-        aria-label="Loading"
-        size="large"
-        color={colors.primary}
-      />
+      <Spinner label="Loading" size="large" />
       {slow && <SlowNote />}
     </View>
   );

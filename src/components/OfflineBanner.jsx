@@ -1,12 +1,12 @@
 import { useNavigation, useTheme } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import useConnectionStore from '../stores/useConnectionStore.js';
-import { RADIUS } from '../theme/metrics.js';
+import { MAX_BAR_FONT_SCALE, RADIUS } from '../theme/metrics.js';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-/** Shows itself while the service is out of reach. */
+/** Renders only while offline, and opens the offline code for `serverId`. */
 export default function OfflineBanner({ serverId }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -21,7 +21,13 @@ export default function OfflineBanner({ serverId }) {
       style={[styles.banner, { backgroundColor: colors.warningSoft }]}
     >
       <Icon name="cloud-off-outline" size={20} tone="warning" />
-      <Text variant="detail" tone="warning" bold style={styles.text}>
+      <Text
+        variant="detail"
+        tone="warning"
+        bold
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
         No connection — use offline code
       </Text>
       <Icon name="chevron-right" size={20} tone="warning" />

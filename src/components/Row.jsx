@@ -1,13 +1,14 @@
 import { useTheme } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import useLargeText from '../hooks/useLargeText.js';
 import { GUTTER } from '../theme/metrics.js';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
 /**
- * One line of a list. `trailing` is part of the row's own target; `control` is
- * a separate one beside it. The row reaches into the gutter to show a press.
+ * A list row. `trailing` is inside the row's touch target. `control` is a
+ * separate target beside it, or below it with large text.
  */
 export default function Row({
   title,
@@ -15,28 +16,33 @@ export default function Row({
   icon,
   tone,
   mono,
+  maxTitleLines,
   label,
   onPress,
   trailing = onPress && <Icon name="chevron-right" tone="outline" />,
   control,
   children,
-  ...target
+  ...bodyProps
 }) {
   const { colors } = useTheme();
+  const isStacked = useLargeText() && Boolean(control);
   const Body = onPress ? Touchable : View;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       <Body
         accessible
         role={onPress ? 'button' : 'group'}
         aria-label={label}
         onPress={onPress && (() => onPress())}
-        style={[styles.body, control && styles.besideControl]}
-        {...target}
+        style={[
+          styles.body,
+          control && (isStacked ? styles.aboveControl : styles.besideControl),
+        ]}
+        {...bodyProps}
       >
         {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
         <View style={styles.lines}>
-          <Text tone={tone} mono={mono}>
+          <Text tone={tone} mono={mono} numberOfLines={maxTitleLines}>
             {title}
           </Text>
           {detail ? <Text variant="detail">{detail}</Text> : null}
@@ -65,6 +71,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 12,
   },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  aboveControl: { flexBasis: '100%', paddingBottom: 0 },
   besideControl: { paddingRight: 4 },
   lines: { flex: 1, gap: 2 },
   control: { marginRight: GUTTER / 2 },

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useTheme } from '@react-navigation/native';
 import { useContext, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useSubmit from '../hooks/useSubmit.js';
 import { GUTTER } from '../theme/metrics.js';
+import PullToRefresh from './PullToRefresh.jsx';
 
 /** The frame of every screen. `footer` stays in view while the rest scrolls. */
 export default function Screen({
@@ -18,9 +18,10 @@ export default function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const pull = useSubmit(() => onRefresh());
   const [scrolled, setScrolled] = useState(false);
-  const edge = { borderColor: scrolled ? colors.border : colors.background };
+  const headerBorder = {
+    borderColor: scrolled ? colors.border : colors.background,
+  };
   const safeArea = {
     paddingTop: headerless ? insets.top : 0,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
@@ -32,7 +33,7 @@ export default function Screen({
     <View
       style={[styles.fill, { backgroundColor: colors.background }, safeArea]}
     >
-      <View style={[styles.body, edge]}>
+      <View style={[styles.body, headerBorder]}>
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -46,13 +47,7 @@ export default function Screen({
               floating && styles.clearOfFloating,
             ]}
             refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={pull.busy}
-                  onRefresh={pull.submit}
-                  tintColor={colors.muted}
-                />
-              )
+              onRefresh && <PullToRefresh onRefresh={onRefresh} />
             }
           >
             {children}

@@ -45,13 +45,13 @@ function Coverage({ servers, whenAll, whenBehind }) {
  * How many servers have synced since the last change, and which have not.
  * `whenAll` and `whenBehind` say what that means on this screen.
  */
-export default function ServerCoverage(meanings) {
+export default function ServerCoverage(messages) {
   const { data: servers, stale, refresh } = useRemote(useServersStore);
   if (!servers?.length) {
     return null;
   }
   return (
-    <Section icon="server" title="On your servers">
+    <Section icon="server-outline" title="On your servers">
       {stale ? (
         <Banner
           icon="cloud-off-outline"
@@ -59,7 +59,7 @@ export default function ServerCoverage(meanings) {
           actions={[{ title: 'Try again', onPress: refresh }]}
         />
       ) : (
-        <Coverage servers={servers} {...meanings} />
+        <Coverage servers={servers} {...messages} />
       )}
     </Section>
   );

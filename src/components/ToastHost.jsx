@@ -30,11 +30,11 @@ const KINDS = {
   ),
 };
 
-/** Toasts never take a tap that was meant for what lies beneath them. */
+/** Toasts ignore touches, so that the controls below them stay usable. */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <View pointerEvents="none" style={styles.anchor}>
       <ToastManager
         config={KINDS}
         useModal={false}
@@ -47,6 +47,7 @@ export default function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,9 @@ export const INSTALL_GATE = 'install -m 4755 shellnod-gate /usr/local/sbin/';
 export const enrollGate = url =>
   `shellnod-gate enroll ${url.includes('[') ? `'${url}'` : url}`;
 
+export const TEST_GATE = 'shellnod-gate test';
+
 export const SSHD_LINE = 'Include /etc/shellnod/sshd.conf';
 
-export const CHECK_GATE = 'shellnod-gate check';
+export const RELOAD_SSHD =
+  'shellnod-gate check && systemctl reload ssh && shellnod-gate sync';

@@ -5,17 +5,13 @@ import useClockStore from '../stores/useClockStore.js';
 import useGroupsStore from '../stores/useGroupsStore.js';
 import useServersStore from '../stores/useServersStore.js';
 
-const { compare } = new Intl.Collator(undefined, { numeric: true });
-
-const byName = (a, b) => compare(a.name, b.name);
-
 const isShared = group => group.role !== 'owner';
 
-const ownFirst = (a, b) => isShared(a) - isShared(b) || byName(a, b);
+const compareByOwnership = (a, b) => isShared(a) - isShared(b);
 
 const refresh = () => refreshSubjects('servers');
 
-/** Groups and flagged servers, in the order in which they show, as one remote. */
+/** Combines the groups (own ones first) and the servers with their status flags. */
 export default function useFleet() {
   const groups = useGroupsStore();
   const servers = useServersStore();
@@ -25,10 +21,11 @@ export default function useFleet() {
     () =>
       groups.data &&
       servers.data && {
-        groups: [...groups.data].sort(ownFirst),
-        servers: servers.data
-          .map(server => ({ ...server, flags: flagsOf(server, readAtMs) }))
-          .sort(byName),
+        groups: [...groups.data].sort(compareByOwnership),
+        servers: servers.data.map(server => ({
+          ...server,
+          flags: flagsOf(server, readAtMs),
+        })),
       },
     [groups.data, servers.data, readAtMs],
   );

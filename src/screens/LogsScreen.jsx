@@ -11,31 +11,40 @@ import useRemoteCall from '../hooks/useRemoteCall.js';
 import { world } from '../services/world.js';
 import useConnectionStore from '../stores/useConnectionStore.js';
 import useLogsStore, { LOG_SUBJECTS } from '../stores/useLogsStore.js';
+import { MAX_BAR_FONT_SCALE } from '../theme/metrics.js';
 import { dateAndTime } from '../utils/times.js';
 
-function Logs({ remote, ...list }) {
+function Logs({ remote, ...listProps }) {
   const offline = useConnectionStore(connection => connection.offline);
+  if (remote.data === null) {
+    return (
+      <Screen>
+        <Loadable remote={remote} />
+      </Screen>
+    );
+  }
   return (
-    <Loadable remote={remote}>
-      {firstPage => (
-        <>
-          {(offline || remote.stale) && (
-            <ListTools>
-              <Banner
-                icon="cloud-off-outline"
-                title={`Stale: saved ${dateAndTime(remote.loadedAt)}`}
-                message={
-                  offline
-                    ? 'No connection. Newer logins may be missing.'
-                    : remote.error.message
-                }
-              />
-            </ListTools>
-          )}
-          <LogList firstPage={firstPage} onRefresh={remote.refresh} {...list} />
-        </>
+    <>
+      {(offline || remote.stale) && (
+        <ListTools>
+          <Banner
+            icon="cloud-off-outline"
+            title={`Stale: saved ${dateAndTime(remote.loadedAt)}`}
+            message={
+              offline
+                ? 'No connection. Newer logins may be missing.'
+                : remote.error.message
+            }
+            maxFontScale={MAX_BAR_FONT_SCALE}
+          />
+        </ListTools>
       )}
-    </Loadable>
+      <LogList
+        firstPage={remote.data}
+        onRefresh={remote.refresh}
+        {...listProps}
+      />
+    </>
   );
 }
 

@@ -1,18 +1,11 @@
 import { useState } from 'react';
 import EmptyState from '../components/EmptyState.jsx';
 import OfflineCodeForm from '../components/offline/OfflineCodeForm.jsx';
-import Row from '../components/Row.jsx';
+import ServerSelect from '../components/offline/ServerSelect.jsx';
 import Screen from '../components/Screen.jsx';
-import choose from '../components/sheets/choose.jsx';
 import Text from '../components/Text.jsx';
 import useOfflineServers from '../hooks/useOfflineServers.js';
 import useSessionStore from '../stores/useSessionStore.js';
-
-const asOption = ({ id, name, whereabouts }) => ({
-  value: id,
-  label: name,
-  detail: whereabouts,
-});
 
 export default function OfflineCodeScreen({ route }) {
   const hasSecret = useSessionStore(session => Boolean(session.offlineSecret));
@@ -22,15 +15,6 @@ export default function OfflineCodeScreen({ route }) {
     servers.length === 1
       ? servers[0]
       : servers.find(({ id }) => id === selectedId);
-
-  async function chooseServer() {
-    const menu = {
-      title: 'Which server?',
-      options: servers.map(asOption),
-      selected: server?.id,
-    };
-    setSelectedId((await choose(menu)) ?? selectedId);
-  }
 
   if (!hasSecret || servers.length === 0) {
     return (
@@ -45,13 +29,10 @@ export default function OfflineCodeScreen({ route }) {
   }
   return (
     <Screen>
-      <Row
-        icon="server"
-        tone={server ? undefined : 'primary'}
-        title={server ? server.name : 'Choose the server'}
-        detail={server ? server.whereabouts : 'Each has its own responses.'}
-        label={server ? `Server: ${server.name}` : 'Choose the server'}
-        onPress={chooseServer}
+      <ServerSelect
+        servers={servers}
+        selected={server}
+        onChange={setSelectedId}
       />
       <OfflineCodeForm server={server} />
       <Text variant="detail">

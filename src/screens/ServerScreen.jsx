@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { may } from '../../common/permissions.js';
 import Fact from '../components/Fact.jsx';
 import ModeBadge from '../components/groups/ModeBadge.jsx';
+import NameTitle from '../components/NameTitle.jsx';
 import OfflineBanner from '../components/OfflineBanner.jsx';
 import Row from '../components/Row.jsx';
 import Screen from '../components/Screen.jsx';
@@ -31,7 +32,7 @@ export default function ServerScreen({ route }) {
   return (
     <Screen onRefresh={fleet.refresh}>
       <OfflineBanner serverId={server.id} />
-      <Text variant="title">{untrusted(server.name)}</Text>
+      <NameTitle name={untrusted(server.name)} />
       <ServerHealth server={server} />
       <View>
         <Fact label="Hostname" mono value={untrusted(server.hostname)} />

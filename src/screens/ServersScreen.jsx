@@ -17,7 +17,7 @@ export default function ServersScreen({ navigation }) {
 
   return (
     <Screen
-      scroll={false}
+      scroll={!fleet.data}
       floating={
         fleet.data && <AddButton label="Add server" onPress={addServer} />
       }

@@ -1,8 +1,9 @@
 import { world } from '../services/world.js';
+import sortByName from '../utils/sortByName.js';
 import createRemoteStore from './createRemoteStore.js';
 
 export default createRemoteStore({
-  load: async () => (await world.api.listServers()).servers,
+  load: async () => sortByName((await world.api.listServers()).servers),
   subjects: ['groups', 'servers'],
   cache: { name: 'servers', version: 1 },
   until: 'accountLeaves',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, restartApp } from './support/renderApp.jsx';
+import { outside, renderApp, restartApp } from './support/renderApp.jsx';
 import { raise } from './support/requests.js';
-import { openTab, press } from './support/user.js';
+import { openTab, press, type } from './support/user.js';
 
 const SETTING = /Confirm before approving/;
 const setting = () => screen.getByRole('switch', { name: SETTING });
@@ -35,6 +35,36 @@ test('Approve waits for the owner, also after a restart', async () => {
 test('Deny never asks', async () => {
   const login = await answer(await phoneThatConfirms(), 'Deny');
   expect(login.status).toBe('denied');
+});
+
+describe('an offline response', () => {
+  const queryResponse = () => screen.queryByLabelText(/^Response: /);
+
+  async function requestResponse({ ownerConfirms }) {
+    const world = await phoneThatConfirms();
+    await outside(() => world.service.addServer());
+    world.secureStore.ownerConfirms = ownerConfirms;
+    await press('Offline code');
+    await type('Challenge', '012345');
+    await press('Show response');
+  }
+
+  test('stays hidden if the owner check fails', async () => {
+    await requestResponse({ ownerConfirms: false });
+    expect(queryResponse()).toBeNull();
+    expect(screen.getByText(/could not confirm that it is you/)).toBeVisible();
+  });
+
+  test('shows after the owner check', async () => {
+    await requestResponse({ ownerConfirms: true });
+    expect(queryResponse()).toBeVisible();
+  });
+
+  test('needs another check for another challenge', async () => {
+    await requestResponse({ ownerConfirms: true });
+    await type('Challenge', '543210');
+    expect(queryResponse()).toBeNull();
+  });
 });
 
 test('only the owner can turn the setting off', async () => {

@@ -140,9 +140,7 @@ test.each([
   ['member', false],
 ])('a %s is offered only what that role may do', async (role, setsPolicy) => {
   await openSharedGroup(role);
-  expect(screen.getAllByRole('radio', { disabled: !setsPolicy })).toHaveLength(
-    3,
-  );
+  expect(screen.queryAllByRole('radio')).toHaveLength(setsPolicy ? 3 : 0);
   expect(isOffered('Offline window')).toBe(setsPolicy);
   expect(isOffered(/Invite|Revoke|Rename|Delete/)).toBe(false);
 });

@@ -38,7 +38,12 @@ export default function GroupHead({ group }) {
 }
 
 const styles = StyleSheet.create({
-  spacing: { paddingTop: 12, marginHorizontal: -GUTTER },
+  // Covers the separator of the row above.
+  spacing: {
+    marginTop: -StyleSheet.hairlineWidth,
+    marginBottom: 2,
+    marginHorizontal: -GUTTER,
+  },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { may } from '../../../common/permissions.js';
 import { ROLE_TERMS } from '../../data/groupTerms.js';
 import { openSheet } from '../../stores/useSheetStore.js';
@@ -39,7 +40,7 @@ function MemberRow({ group, member }) {
 }
 
 export default function MembersSection({ group, members }) {
-  const invite = () =>
+  const openInviteSheet = () =>
     openSheet(InviteSheet, {
       title: `Invite to ${group.name}`,
       groupId: group.id,
@@ -50,7 +51,13 @@ export default function MembersSection({ group, members }) {
       title="Members"
       action={
         may(group.role, 'share') && (
-          <Button kind="plain" icon="plus" title="Invite" onPress={invite} />
+          <Button
+            kind="plain"
+            icon="plus"
+            title="Invite"
+            onPress={openInviteSheet}
+            style={styles.inviteButton}
+          />
         )
       }
     >
@@ -60,3 +67,6 @@ export default function MembersSection({ group, members }) {
     </Section>
   );
 }
+
+// Cancels the button's padding, to align its title with the gutter.
+const styles = StyleSheet.create({ inviteButton: { marginRight: -12 } });

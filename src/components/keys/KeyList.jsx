@@ -11,11 +11,11 @@ const copy = (text, done) => attempt(() => world.clipboard.copy(text), done);
 
 function KeyLine({ number, emergencyKey, hidden }) {
   const { colors } = useTheme();
-  const spelled = hidden ? 'hidden' : [...emergencyKey].join(' ');
+  const spelling = hidden ? 'Hidden' : [...emergencyKey].join(' ');
   return (
     <Touchable
-      aria-label={`Key ${number}: ${spelled}`}
-      accessibilityHint="Copies it"
+      aria-label={`Key ${number}: ${hidden ? 'hidden' : emergencyKey}`}
+      accessibilityHint={`${spelling}. Copies it.`}
       onPress={() => copy(emergencyKey, `Key ${number} copied`)}
       pressedStyle={{ backgroundColor: colors.border }}
       style={[

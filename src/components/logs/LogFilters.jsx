@@ -22,11 +22,18 @@ function rangeLabel({ from, to }) {
   return from ? `From ${day(from)}` : to && `Until ${day(to)}`;
 }
 
-function OptionFilter({ name, allLabel, options, selected = null, onPick }) {
+function OptionFilter({
+  name,
+  allLabel,
+  allIcon,
+  options,
+  selected = null,
+  onPick,
+}) {
   const option = options.find(({ value }) => value === selected);
 
-  async function ask() {
-    const all = { value: null, label: allLabel };
+  async function openMenu() {
+    const all = { value: null, label: allLabel, icon: allIcon };
     const value = await choose({
       title: name,
       options: [all, ...options],
@@ -41,7 +48,7 @@ function OptionFilter({ name, allLabel, options, selected = null, onPick }) {
     <FilterChip
       name={name}
       chosen={selected && (option?.label ?? 'Removed')}
-      onPress={ask}
+      onPress={openMenu}
     />
   );
 }
@@ -57,7 +64,7 @@ export default function LogFilters({ filters, onChange }) {
       detail: groups.find(({ id }) => id === server.groupId)?.name,
     }));
 
-  function change(changes) {
+  function updateFilters(changes) {
     const entries = Object.entries({ ...filters, ...changes });
     onChange(Object.fromEntries(entries.filter(([, value]) => value)));
   }
@@ -65,7 +72,7 @@ export default function LogFilters({ filters, onChange }) {
   async function askForDates() {
     const range = await openSheet(DateRangeSheet, { title: 'Dates', from, to });
     if (range) {
-      change(range);
+      updateFilters(range);
     }
   }
 
@@ -88,21 +95,22 @@ export default function LogFilters({ filters, onChange }) {
         allLabel="All groups"
         options={groups.map(asOption)}
         selected={groupId}
-        onPick={id => change({ groupId: id, serverId: null })}
+        onPick={id => updateFilters({ groupId: id, serverId: null })}
       />
       <OptionFilter
         name="Server"
         allLabel="All servers"
         options={serverOptions}
         selected={serverId}
-        onPick={id => change({ serverId: id })}
+        onPick={id => updateFilters({ serverId: id })}
       />
       <OptionFilter
         name="Outcome"
         allLabel="All outcomes"
+        allIcon="format-list-bulleted"
         options={optionsFrom(OUTCOMES)}
         selected={status}
-        onPick={value => change({ status: value })}
+        onPick={value => updateFilters({ status: value })}
       />
       <FilterChip
         name="Dates"

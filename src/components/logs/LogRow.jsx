@@ -1,6 +1,7 @@
 import { useNavigation, useTheme } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { METHOD_LABELS, outcomeOf } from '../../data/outcomes.js';
+import useLargeText from '../../hooks/useLargeText.js';
 import { GUTTER } from '../../theme/metrics.js';
 import { loginName } from '../../utils/loginText.js';
 import { clockTime } from '../../utils/times.js';
@@ -27,6 +28,7 @@ const joined = parts =>
 export default function LogRow({ login }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isLargeText = useLargeText();
   const { label, icon, tone } = outcomeOf(login);
   return (
     <Touchable
@@ -37,8 +39,8 @@ export default function LogRow({ login }) {
       <View style={[styles.row, { borderColor: colors.border }]}>
         <Icon name={icon} tone={tone} />
         <View style={styles.lines}>
-          <View style={styles.top}>
-            <Text mono numberOfLines={2} style={styles.name}>
+          <View style={!isLargeText && styles.top}>
+            <Text mono numberOfLines={isLargeText ? 4 : 2} style={styles.name}>
               {loginName(login)}
             </Text>
             <Text variant="detail" style={styles.time}>
@@ -81,6 +83,6 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -1,16 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { CHALLENGE, cleanCode, codeProblem } from '../../../common/codes.js';
 import { offlineWindowProblem } from '../../../common/inputRules.js';
 import { OFFLINE_WINDOW_SEC } from '../../../common/limits.js';
 import CodeField from '../CodeField.jsx';
 import Field from '../Field.jsx';
-import AwaitedResponse from './AwaitedResponse.jsx';
+import FieldLabel from '../FieldLabel.jsx';
+import Text from '../Text.jsx';
 import ClockNote from './ClockNote.jsx';
 import OfflineResponse from './OfflineResponse.jsx';
+import OwnerCheck from './OwnerCheck.jsx';
+import ResponsePlaceholder from './ResponsePlaceholder.jsx';
 
-function whatIsMissing(server, { challenge, window }) {
+function describeMissingInput(server, { challenge, window }) {
   if (codeProblem(CHALLENGE, challenge)) {
     return 'Enter the challenge to see the response.';
   }
@@ -23,31 +26,31 @@ function whatIsMissing(server, { challenge, window }) {
 }
 
 export default function OfflineCodeForm({ server }) {
-  const usualWindow = String(server?.windowSec ?? OFFLINE_WINDOW_SEC.default);
+  const defaultWindow = String(server?.windowSec ?? OFFLINE_WINDOW_SEC.default);
   const { control, setValue } = useForm({
     mode: 'onTouched',
-    defaultValues: { challenge: '', window: usualWindow },
+    defaultValues: { challenge: '', window: defaultWindow },
   });
-  const typed = useWatch({ control });
+  const values = useWatch({ control });
   const [isCorrected, setCorrected] = useState(true);
 
   useEffect(() => {
-    setValue('window', usualWindow, { shouldValidate: true });
-  }, [server?.id, usualWindow, setValue]);
+    setValue('window', defaultWindow, { shouldValidate: true });
+  }, [server?.id, defaultWindow, setValue]);
 
   // The keypad would cover the response.
-  const hasChallenge = !codeProblem(CHALLENGE, typed.challenge);
+  const hasChallenge = !codeProblem(CHALLENGE, values.challenge);
   useEffect(() => {
     if (hasChallenge) {
       Keyboard.dismiss();
     }
   }, [hasChallenge]);
 
-  const missing = whatIsMissing(server, typed);
+  const missingInput = describeMissingInput(server, values);
   const question = {
     serverId: server?.id,
-    challenge: cleanCode(typed.challenge),
-    windowSec: Number(typed.window),
+    challenge: cleanCode(values.challenge),
+    windowSec: Number(values.window),
     isCorrected,
   };
 
@@ -63,11 +66,20 @@ export default function OfflineCodeForm({ server }) {
         autoFocus={Boolean(server)}
         selectTextOnFocus
       />
-      {missing ? (
-        <AwaitedResponse message={missing} />
-      ) : (
-        <OfflineResponse key={JSON.stringify(question)} question={question} />
-      )}
+      <View style={styles.response}>
+        <FieldLabel>Response</FieldLabel>
+        {missingInput ? (
+          <ResponsePlaceholder>
+            <Text variant="detail" center>
+              {missingInput}
+            </Text>
+          </ResponsePlaceholder>
+        ) : (
+          <OwnerCheck key={JSON.stringify(question)}>
+            <OfflineResponse question={question} />
+          </OwnerCheck>
+        )}
+      </View>
       <Field
         control={control}
         name="window"
@@ -82,3 +94,5 @@ export default function OfflineCodeForm({ server }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ response: { gap: 6 } });

@@ -1,33 +1,33 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { beginReview } from '../../stores/usePromptStore.js';
 import { loginName, loginWish } from '../../utils/loginText.js';
+import untrusted from '../../utils/untrusted.js';
 import Banner from '../Banner.jsx';
+import NameTitle from '../NameTitle.jsx';
 import Screen from '../Screen.jsx';
 import Text from '../Text.jsx';
 import DecisionBar from './DecisionBar.jsx';
 import LoginFacts from './LoginFacts.jsx';
+import NewAddressBadge from './NewAddressBadge.jsx';
 import ReferencePanel from './ReferencePanel.jsx';
 import SeveralWaitingBanner from './SeveralWaitingBanner.jsx';
 
-// A longer name in large type would push the reference off a small screen.
-const LONGEST_LARGE_NAME = 32;
-
 export default function PendingRequest({ request, decision }) {
-  const name = loginName(request);
   useFocusEffect(useCallback(() => beginReview(request.id), [request.id]));
 
   return (
     <Screen footer={<DecisionBar request={request} decision={decision} />}>
-      <View>
-        <Text
-          mono
-          variant={name.length > LONGEST_LARGE_NAME ? 'heading' : 'title'}
-        >
-          {name}
-        </Text>
-        <Text tone="muted">{loginWish(request)}</Text>
+      <View style={styles.summary}>
+        <NameTitle name={loginName(request)} />
+        <Text tone="muted">{loginWish(request)} from</Text>
+        <View style={styles.source}>
+          <Text mono bold style={styles.address}>
+            {untrusted(request.sourceIp)}
+          </Text>
+          {request.newAddress && <NewAddressBadge />}
+        </View>
       </View>
       <ReferencePanel request={request} />
       <SeveralWaitingBanner />
@@ -42,3 +42,15 @@ export default function PendingRequest({ request, decision }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: 4 },
+  source: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
+  address: { maxWidth: '100%' },
+});

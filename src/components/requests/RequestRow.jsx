@@ -14,7 +14,11 @@ function RequestRow({ request }) {
   const navigation = useNavigation();
   const armed = useArmed();
   const { createdAt, groupName, ownerEmail } = request;
-  const context = [clockTime(createdAt), untrusted(groupName), ownerEmail];
+  const context = [
+    clockTime(createdAt),
+    untrusted(groupName),
+    ownerEmail && `shared by ${ownerEmail}`,
+  ];
   return (
     <Row
       title={

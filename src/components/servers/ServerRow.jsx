@@ -13,6 +13,8 @@ export default function ServerRow({ server, group }) {
   const row = (
     <Row
       mono
+      icon="server-outline"
+      maxTitleLines={2}
       title={untrusted(server.name)}
       detail={`Last contact ${timeAgo(server.lastContactAt)}`}
       onPress={() => navigation.navigate('Server', { id: server.id })}

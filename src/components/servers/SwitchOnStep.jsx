@@ -1,6 +1,6 @@
-import { CHECK_GATE, SSHD_LINE } from '../../data/gateCommands.js';
-import CopyableCode from '../CopyableCode.jsx';
+import { RELOAD_SSHD, SSHD_LINE, TEST_GATE } from '../../data/gateCommands.js';
 import Text from '../Text.jsx';
+import CopyableCommand from './CopyableCommand.jsx';
 import Step from './Step.jsx';
 
 export default function SwitchOnStep({ icon = 'power' }) {
@@ -8,13 +8,19 @@ export default function SwitchOnStep({ icon = 'power' }) {
     <Step
       icon={icon}
       title="Switch it on"
-      detail="Add this as the last line of /etc/ssh/sshd_config, then reload sshd."
+      detail="First send this phone a test request, and approve it."
     >
-      <CopyableCode small label="Line for sshd" code={SSHD_LINE} />
+      <CopyableCommand label="Test command" command={TEST_GATE} />
       <Text variant="detail">
-        Run the check, and keep your session open until a new login has worked.
+        Add this as the last line of /etc/ssh/sshd_config. It also closes
+        tunnels, agent and X11 forwarding.
       </Text>
-      <CopyableCode small label="Check command" code={CHECK_GATE} />
+      <CopyableCommand label="Line for sshd" command={SSHD_LINE} />
+      <Text variant="detail">
+        Check and reload (the unit is sshd on some systems). Keep your session
+        open until a new login has worked.
+      </Text>
+      <CopyableCommand label="Reload command" command={RELOAD_SSHD} />
     </Step>
   );
 }

@@ -31,7 +31,11 @@ function Menu({ title, options, selected, close }) {
               title={label}
               detail={detail}
               icon={icon}
-              label={value === selected ? `${label}, selected` : undefined}
+              label={
+                value === selected
+                  ? [label, detail, 'selected'].filter(Boolean).join(', ')
+                  : undefined
+              }
               trailing={value === selected && <Icon name="check" />}
               onPress={() => close(value)}
             />

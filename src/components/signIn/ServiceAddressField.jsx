@@ -9,13 +9,13 @@ import Button from '../Button.jsx';
 import Field from '../Field.jsx';
 import Row from '../Row.jsx';
 
-/** A field the first time; once the address is remembered, a line to change it. */
+/** A field the first time; once an address is saved, a row with a Change button. */
 export default function ServiceAddressField({ form }) {
   const address = useWatch({ control: form.control, name: 'address' });
-  const remembered = usePreferencesStore(each => each.serviceAddress);
+  const savedAddress = usePreferencesStore(state => state.serviceAddress);
   const [isChanging, setChanging] = useState(false);
   const [wasKnown] = useState(
-    remembered !== '' && address === showServiceAddress(remembered),
+    savedAddress !== '' && address === showServiceAddress(savedAddress),
   );
 
   if (wasKnown && !isChanging) {
@@ -39,8 +39,7 @@ export default function ServiceAddressField({ form }) {
       control={form.control}
       name="address"
       label="Service address"
-      hint="Where your team runs Shellnod."
-      placeholder="shellnod.example.com"
+      hint="Where your team runs it, like shellnod.example.com."
       problem={serviceAddressProblem}
       autoFocus={isChanging}
       inputMode="url"

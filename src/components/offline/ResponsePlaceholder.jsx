@@ -3,24 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme/metrics.js';
 import Text from '../Text.jsx';
 
-/** Holds the response's place, and says what it is waiting for. */
-export default function AwaitedResponse({ message }) {
+/** Reserves the response's space. `children` say what is still required. */
+export default function ResponsePlaceholder({ children }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface }]}>
       <Text aria-hidden variant="code" tone="muted">
         ···· ····
       </Text>
-      <Text variant="detail" center>
-        {message}
-      </Text>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    // As high as the response and its ring, so that nothing below them jumps.
+    // The height of OfflineResponse, so that the content below does not shift.
     minHeight: 140,
     alignItems: 'center',
     justifyContent: 'center',

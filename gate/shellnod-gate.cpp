@@ -630,17 +630,20 @@ void become(uid_t uid, gid_t gid) {
   if (!changed || (uid != 0 && seteuid(0) == 0)) throw Refusal("cannot give up root's rights");
 }
 
-// Reads with the user's rights, as sshd does: the user may have pointed the path anywhere, and
-// root may be a stranger in a home on NFS.
+// Calls `read` with the effective uid and gid of `user`, as sshd does: the user may have symlinked
+// the path anywhere, and NFS may squash root.
 template <typename Read>
 auto readAs(const User &user, Read read) {
-  const uid_t own = geteuid();
-  sys::require(seteuid(user.uid) == 0, "act as " + user.name);
-  decltype(read()) found{};
-  const bool complete = succeeds([&] { found = read(); });
-  sys::require(seteuid(own) == 0, "stop acting as " + user.name);
-  if (!complete) throw Refusal("cannot read a file of " + user.name + " to its end");
-  return found;
+  const uid_t savedUid = geteuid();
+  const gid_t savedGid = getegid();
+  sys::require((savedUid != 0 || setegid(user.gid) == 0) && seteuid(user.uid) == 0,
+               "switch to user " + user.name);
+  decltype(read()) result{};
+  const bool isComplete = succeeds([&] { result = read(); });
+  sys::require(seteuid(savedUid) == 0 && setegid(savedGid) == 0,
+               "switch back from user " + user.name);
+  if (!isComplete) throw Refusal("cannot read a file of " + user.name + " to its end");
+  return result;
 }
 
 string readFileAs(const User &user, const string &path) {
@@ -812,7 +815,7 @@ struct Settings {
   string sshdConfig;
   bool externalKeysUnrestricted = false;
   vector<UnattendedKey> unattended;
-  // Why the file could not be used. All else then has its default, which allows the least.
+  // The first error in the file, if any. While it is set, the gate does not contact the service.
   string fault;
 };
 
@@ -823,7 +826,7 @@ UnattendedKey parseUnattended(const string &value, size_t line) {
                       crypto::unbase64(text::trim(value.substr(mark + 7))), line};
     if (!key.user.empty() && key.digest.size() == SHA256_DIGEST_LENGTH) return key;
   }
-  throw Refusal("write a user, then the SHA256: fingerprint that `ssh-keygen -lf KEY` shows");
+  throw Refusal("write a user, then only the SHA256: fingerprint that `ssh-keygen -lf KEY` shows");
 }
 
 bool parseYesNo(const string &value) {
@@ -837,10 +840,16 @@ string parsePath(const string &value) {
   return value;
 }
 
-// The key, in its usual spelling, and the value without quotes or a comment.
+// Removes byte order marks, and converts line ends to LF and other whitespace to spaces.
+string normalizeWhitespace(string file) {
+  for (const char *lineEnd : {"\r\n", "\r"}) file = text::replace(file, lineEnd, "\n");
+  for (const char *space : {"\t", "\u00a0"}) file = text::replace(file, space, " ");
+  return text::replace(file, "\ufeff", "");
+}
+
+// Returns the key in snake_case, and the value without quotes or a trailing comment.
 std::pair<string, string> parseLine(const string &line) {
-  const string plain = text::replace(text::replace(line, "\t", " "), "\u00a0", " ");
-  const auto [key, rest] = text::cut(plain.substr(0, plain.find(" #")), "=");
+  const auto [key, rest] = text::cut(line.substr(0, line.find(" #")), "=");
   string value = text::trim(rest);
   if (value.size() > 1 && value.front() == value.back() && (value[0] == '"' || value[0] == '\'')) {
     value = value.substr(1, value.size() - 2);
@@ -868,34 +877,39 @@ void apply(Settings &into, const string &key, const string &value, size_t line) 
   }
 }
 
-Settings parse(const string &file) {
+// Reports the first error in `fault`. Valid lines still apply, because a login may depend on
+// sshd_config or external_keys_unrestricted to reach the prompt.
+Settings parseSettings(const string &file) {
   Settings parsed;
-  std::map<string, string> seen;
-  for (const auto &line : text::statements(text::replace(file, "\ufeff", ""))) {
+  std::map<string, string> firstValues;
+  if (file.find('\0') != string::npos) parsed.fault = "gate.conf is not saved as UTF-8 text";
+  for (const auto &line : text::statements(normalizeWhitespace(file))) {
+    const auto [key, value] = parseLine(line.content);
     try {
-      const auto [key, value] = parseLine(line.content);
-      apply(parsed, key, value, line.number);
-      if (key != "unattended" && seen.emplace(key, value).first->second != value) {
+      if (key != "unattended" && firstValues.emplace(key, value).first->second != value) {
         throw Refusal(key + " already has another value");
       }
-    } catch (const Refusal &problem) {
-      throw Refusal("gate.conf, line " + to_string(line.number) + ": " + problem.what());
+      apply(parsed, key, value, line.number);
+    } catch (const Refusal &error) {
+      if (key == "external_keys_unrestricted") parsed.externalKeysUnrestricted = false;
+      if (!parsed.fault.empty()) continue;
+      parsed.fault = "gate.conf, line " + to_string(line.number) + ": " + error.what();
     }
   }
-  if (parsed.url.host.empty()) throw Refusal("gate.conf names no url");
+  if (parsed.fault.empty() && parsed.url.host.empty()) parsed.fault = "gate.conf names no url";
   return parsed;
 }
 
-// Never throws: with a mistake in the file, an emergency key must still open the server.
+// Reports errors in `fault` instead of throwing, so that an emergency key still works.
 Settings load(const Folders &folders) {
   Settings loaded;
   try {
-    loaded = parse(folders.readTrusted(folders.settings()));
+    loaded = parseSettings(folders.readTrusted(folders.settings()));
     folders.requireRootOnly(loaded.caFile);
-  } catch (const Refusal &problem) {
-    loaded = Settings();
-    loaded.fault = problem.what();
+  } catch (const Refusal &error) {
+    loaded.fault = error.what();
   }
+  if (!loaded.fault.empty()) loaded.unattended.clear();
   if (loaded.sshdConfig.empty()) {
     loaded.sshdConfig = (folders.installed ? "/etc/ssh" : folders.etc) + "/sshd_config";
   }
@@ -962,15 +976,17 @@ class Client {
   }
 
   void connect() {
-    long verified = handshake();
-    // The system's bundle takes longer to load than all the rest of a login, so it comes second.
-    if (verified != X509_V_OK && settings_.caFile.empty()) {
+    const bool usesSystemCas = settings_.caFile.empty();
+    long verifyResult = handshake();
+    // Parsing the system's CA bundle takes longer than the rest of a login, so it is the fallback.
+    if (verifyResult != X509_V_OK && usesSystemCas) {
       SSL_CTX_set_default_verify_file(context_.get());
-      verified = handshake();
+      verifyResult = handshake();
     }
-    if (verified == X509_V_OK) return;
+    if (verifyResult == X509_V_OK) return;
     throw Refusal("the certificate of " + settings_.url.host +
-                  " is not trusted: " + X509_verify_cert_error_string(verified));
+                  " is not trusted: " + X509_verify_cert_error_string(verifyResult) +
+                  (usesSystemCas ? "; for a private CA, enroll with --ca-file" : ""));
   }
 
   string post(const string &route, const string &body) {
@@ -1573,37 +1589,36 @@ struct Step {
   List arguments;
 };
 
-void readInto(vector<Step> &steps, const string &service, int depthLeft) {
-  if (service.empty() || depthLeft == 0) return;
+// Returns the lines of `service` whose module type is `type`, with its includes expanded.
+vector<Step> readSteps(const string &service, const string &type, int maxDepth = 8) {
+  vector<Step> steps;
+  if (service.empty() || maxDepth == 0) return steps;
+  const auto includeService = [&](const string &name) {
+    for (const Step &step : readSteps(name, type, maxDepth - 1)) steps.push_back(step);
+  };
   const string file = text::replace(sys::readFile(fileOf(service)).value_or(""), "\\\n", " ");
   for (const auto &line : text::statements(file)) {
     List words = text::split(text::cut(line.content, "#").first);
-    if (words.size() > 1 && words[0] == "@include") readInto(steps, words[1], depthLeft - 1);
+    if (words.size() > 1 && words[0] == "@include") includeService(words[1]);
     // A control in brackets may hold spaces.
     while (words.size() > 2 && words[1].front() == '[' && words[1].back() != ']') {
       words[1] += words[2];
       words.erase(words.begin() + 2);
     }
-    if (words.size() < 3 || !text::isOneOf(text::lower(words[0]), {"session", "-session"}))
-      continue;
+    if (words.size() < 3 || !text::isOneOf(text::lower(words[0]), {type, "-" + type})) continue;
     const string control = text::lower(words[1]);
     if (control == "include" || control == "substack") {
-      readInto(steps, words[2], depthLeft - 1);
+      includeService(words[2]);
     } else {
       steps.push_back({control, text::baseName(words[2]), {words.begin() + 3, words.end()}});
     }
   }
-}
-
-vector<Step> sessionSteps(const string &service) {
-  vector<Step> steps;
-  readInto(steps, service, 8);
   return steps;
 }
 
 // The gate's line must come first, since an earlier one could skip it.
 bool runsGate(const Fields &config) {
-  const vector<Step> steps = sessionSteps(serviceOf(config));
+  const vector<Step> steps = readSteps(serviceOf(config), "session");
   if (steps.empty()) return false;
   const Step &first = steps.front();
   List command = first.arguments;
@@ -1613,6 +1628,15 @@ bool runsGate(const Fields &config) {
   }
   return text::isOneOf(first.control, {"requisite", "required"}) && first.module == "pam_exec.so" &&
          command == List{settings::kInstalledProgram, "pam"};
+}
+
+// Whether a module, such as LDAP's or Kerberos's, may accept a user who has no password in shadow.
+bool hasExternalAuth(const Fields &config) {
+  const List localModules{"pam_unix.so", "pam_deny.so",      "pam_permit.so",  "pam_env.so",
+                          "pam_cap.so",  "pam_faildelay.so", "pam_faillock.so"};
+  const vector<Step> steps = readSteps(serviceOf(config), "auth");
+  return std::any_of(steps.begin(), steps.end(),
+                     [&](const Step &step) { return !text::isOneOf(step.module, localModules); });
 }
 
 // The files that one pam_motd line shows. See pam_motd(8).
@@ -1917,8 +1941,11 @@ bool opensTunnels(const Options &options, const Fields &config) {
          config["permittunnel"] != "no";
 }
 
-void narrow(Restriction &restriction, const Options &options) {
-  // sshd has already refused a login for which two commands differ.
+void applyOptions(Restriction &restriction, const Options &options) {
+  // sshd rejects such a login itself, so only a forged SSH_USER_AUTH file gets here.
+  if (restriction.command && options.command && restriction.command != options.command) {
+    throw Refusal("the SSH keys of this login are restricted to different commands");
+  }
   if (options.command) restriction.command = options.command;
   restriction.userRc &= options.userRc;
 }
@@ -1974,12 +2001,12 @@ class Finder {
     Restriction restriction;
     for (const string &blob : sshkey::usedIn(authInfo)) {
       if (const auto certificate = sshkey::parseCertificate(blob)) {
-        narrow(restriction, certificate->options);
-        narrow(restriction, choose(linesFor(*certificate)));
+        applyOptions(restriction, certificate->options);
+        applyOptions(restriction, choose(linesFor(*certificate)));
         continue;
       }
       const Options options = choose(linesWith(blob, false));
-      narrow(restriction, options);
+      applyOptions(restriction, options);
       if (!options.command || !isListedUnattended(blob)) continue;
       restriction.unattended = true;
       restriction.opensTunnels = opensTunnels(options, config_);
@@ -2070,15 +2097,16 @@ class Finder {
         "do, root can set `external_keys_unrestricted = yes` in gate.conf");
   }
 
-  // sshd's note of the key is a file that belongs to the user, and a key restricted to sftp could
-  // rewrite it to say "password". An account that has only such keys is not believed.
+  // The user owns the SSH_USER_AUTH file, so a key restricted to sftp could rewrite it to say
+  // "password". Throws if the account has only restricted keys and no other way to authenticate.
   void requireKeylessLoginIsPossible() const {
     const spwd *shadow = getspnam(user_.name.c_str());
-    const bool noPassword =
+    const bool isPasswordLocked =
         shadow != nullptr && (*shadow->sp_pwdp == '!' || *shadow->sp_pwdp == '*');
-    const bool otherWays =
-        config_["gssapiauthentication"] == "yes" || config_["hostbasedauthentication"] == "yes";
-    if (noPassword && !otherWays && hasOnlyRestrictedKeys(user_, config_)) {
+    const bool hasOtherMethods = config_["gssapiauthentication"] == "yes" ||
+                                 config_["hostbasedauthentication"] == "yes" ||
+                                 pam::hasExternalAuth(config_);
+    if (isPasswordLocked && !hasOtherMethods && hasOnlyRestrictedKeys(user_, config_)) {
       throw Refusal("sshd names no key, but this account has no password and only restricted keys");
     }
   }
@@ -2185,7 +2213,7 @@ void showMotd(const User &user, const Fields &plan) {
     if (!shownFiles.insert(file).second) return;
     sys::writeAll(STDOUT_FILENO, sys::readFile(file).value_or(""));
   };
-  for (const pam::Step &step : pam::sessionSteps(plan["pam_service"])) {
+  for (const pam::Step &step : pam::readSteps(plan["pam_service"], "session")) {
     if (step.module != "pam_motd.so") continue;
     for (const string &file : pam::motdFiles(step)) showOnce(file);
   }
@@ -2350,12 +2378,21 @@ vector<Entry> parse(string_view file) {
   return entries;
 }
 
-// Keeps an existing ledger, so that a spent key stays spent across enrollments.
-void create(const Folders &folders) {
-  if (sys::exists(folders.ledger())) return;
-  string file = format({"shellnod", "ledger", "1"});
-  while (file.size() < kLines * kLineBytes) file += format({});
-  sys::writeFile(folders.ledger(), file);
+// Creates the file if it is missing, so that losing it does not disable emergency keys.
+sys::Fd openAndLock(const Folders &folders) {
+  sys::Fd file = sys::openFile(folders.ledger(), O_RDWR | O_CREAT);
+  sys::require(file.isOpen() && flock(file.get(), LOCK_EX) == 0, "open " + folders.ledger());
+  return file;
+}
+
+// Pads the file to kLines with blank lines. Existing entries are kept, also across enrollments.
+void reserveSpace(const Folders &folders) {
+  const sys::Fd file = openAndLock(folders);
+  string padding;
+  while (padding.size() < kLines * kLineBytes) padding += format({});
+  padding.erase(0, sys::readAll(file.get()).size());
+  sys::require(sys::writeAll(file.get(), padding) && fsync(file.get()) == 0,
+               "write " + folders.ledger());
 }
 
 // The keys that this gate has spent and the service still lists: "<login id> <proof>".
@@ -2373,10 +2410,7 @@ List unreportedKeys(const Folders &folders, const State &state) {
 class Ledger {
  public:
   Ledger(const Folders &folders, const State &state)
-      : state_(state), file_(sys::openFile(folders.ledger(), O_RDWR)) {
-    sys::require(file_.isOpen() && flock(file_.get(), LOCK_EX) == 0, "open " + folders.ledger());
-    entries_ = parse(sys::readAll(file_.get()));
-  }
+      : state_(state), file_(openAndLock(folders)), entries_(parse(sys::readAll(file_.get()))) {}
 
   // These two return false if it was spent before.
   bool spendKey(const string &proof, const string &loginId) {
@@ -2464,11 +2498,12 @@ namespace codes {
 
 constexpr string_view kCrockford = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 
-// Drops spaces and dashes of any kind, and folds case and look-alikes.
-string clean(string typed) {
-  for (const char *pasted :
-       {"\u00a0", "\u2010", "\u2011", "\u2012", "\u2013", "\u2014", "\u2212"}) {
-    typed = text::replace(typed, pasted, "");
+// Removes spaces, dashes and byte order marks, converts to upper case, and maps O to 0, I and L
+// to 1.
+string normalizeCode(string typed) {
+  for (const char *ignored :
+       {"\u00a0", "\u2010", "\u2011", "\u2012", "\u2013", "\u2014", "\u2212", "\ufeff"}) {
+    typed = text::replace(typed, ignored, "");
   }
   string code = text::join(text::split(typed, " \t\r\n-"), "");
   for (char &each : code) {
@@ -2952,9 +2987,8 @@ struct Outcome {
     if (reason == "withdrawn") return "this login was withdrawn";
     if (reason == "tooMany") return "too many logins are waiting from this address";
     if (reason == "unreachable") {
-      return "this login was refused. With a terminal (ssh -t), an offline code or an emergency "
-             "key "
-             "still works";
+      return "this login was refused. With a terminal (ssh -t), and nothing typed before the "
+             "prompt, an offline code or an emergency key still works";
     }
     return "this login expired before anyone approved it";
   }
@@ -3014,7 +3048,7 @@ class Attempt {
     }
     if (!std::exchange(codesOffered_, true)) offerCodes();
     prompt_.showTimeLeft(left());
-    if (const auto line = prompt_.takeLine()) takeCode(codes::clean(*line));
+    if (const auto line = prompt_.takeLine()) takeCode(codes::normalizeCode(*line));
   }
 
   // After any failure the login is reported again, which is safe because the id stays the same.
@@ -3375,12 +3409,10 @@ class Audit {
   void checkInstallation() {
     if (!settings_.fault.empty()) gap(settings_.fault, "");
     settings::loadIdentity(folders_);
-    if (sys::exists(folders_.released())) {
+    if (isReleased_)
       gap("This server was removed in the app, so nothing is asked", "enroll it again");
-    }
-    if (!sys::exists(folders_.ledger())) {
-      gap(folders_.ledger() + " is missing, so codes cannot be taken", "enroll again");
-    }
+    folders_.requireRootOnly(folders_.var);
+    ledger::reserveSpace(folders_);
     if (!folders_.installed) return;
     const auto program = sys::status(settings::kInstalledProgram);
     struct statvfs mount {};
@@ -3448,11 +3480,11 @@ class Audit {
 
     const size_t gapsBefore = gapsSeen_;
     const auto obstacle = accounts::obstacle(user, config);
-    const bool asks = named ? checkConnectionGuard(config) : checkForcedCommand(user, config);
+    const bool runsGate = named ? checkConnectionGuard(config) : checkForcedCommand(user, config);
     string verdict = named ? "guarded (connection guard)" : "guarded";
-    if (!asks || gapsSeen_ != gapsBefore) verdict = "NOT GUARDED";
+    if (!runsGate || isReleased_ || gapsSeen_ != gapsBefore) verdict = "NOT GUARDED";
     if (!named && obstacle) {
-      if (asks) verdict = "cannot log in: " + *obstacle;
+      if (runsGate) verdict = "cannot log in: " + *obstacle;
       const string problem = user.name + " cannot log in under the gate: " + *obstacle;
       if (inUse) {
         gap(problem, connectionGuard(user.name));
@@ -3460,7 +3492,7 @@ class Audit {
         note(problem + ". If it needs SSH, " + connectionGuard(user.name) + ".");
       }
     }
-    report_.anyGuarded |= asks;
+    report_.anyGuarded |= runsGate;
     report_.accounts.push_back(user.name + ": " + verdict);
   }
 
@@ -3569,6 +3601,7 @@ class Audit {
   const vector<sshd::Directive> directives_;
   // The first line of the gate's own rules among them.
   const vector<sshd::Directive>::const_iterator ours_;
+  const bool isReleased_ = sys::exists(folders_.released());
   std::set<string> named_;
   Report report_;
   size_t gapsSeen_ = 0;
@@ -3742,25 +3775,25 @@ string readCode() {
   while (!text::contains(typed, "\n") && typed.size() < 256) {
     if (!sys::readMore(STDIN_FILENO, typed)) break;
   }
-  string code = codes::clean(typed);
+  string code = codes::normalizeCode(typed);
   if (codes::isEnrollmentCode(code)) return code;
   throw Refusal("an enrollment code has 8 letters and digits. The app shows one under Add server");
 }
 
-// Done before the code is used up, so that a folder that cannot be written does not cost one.
-void prepareFolders(const Folders &folders) {
-  for (const string &folder :
+// Runs before the code is redeemed, so that an unwritable directory does not waste it.
+void createDirectories(const Folders &folders) {
+  for (const string &path :
        {folders.etc, folders.var, folders.queue(), folders.connections(), folders.sshdAnswers()}) {
-    const mode_t mode = folder == folders.etc && folders.installed ? 0755 : 0700;
+    const mode_t mode = path == folders.etc && folders.installed ? 0755 : 0700;
     sys::require(
-        mkdir(folder.c_str(), mode) == 0 || (errno == EEXIST && chmod(folder.c_str(), mode) == 0),
-        "create " + folder);
-    folders.requireRootOnly(folder);
+        mkdir(path.c_str(), mode) == 0 || (errno == EEXIST && chmod(path.c_str(), mode) == 0),
+        "create " + path);
+    folders.requireRootOnly(path);
   }
-  ledger::create(folders);
+  ledger::reserveSpace(folders);
 }
 
-// Keeps whatever else the admin has written there.
+// Replaces url, proxy and ca_file in gate.conf, and keeps its other lines.
 void writeSettings(const Folders &folders, const Settings &given) {
   string file = "url = " + given.url.whole + "\n";
   if (given.proxy) file += "proxy = " + given.proxy->whole + "\n";
@@ -3768,10 +3801,10 @@ void writeSettings(const Folders &folders, const Settings &given) {
     sys::writeFile(folders.etc + "/ca.pem", sys::readFile(given.caFile).value_or(""), 0644);
     file += "ca_file = " + folders.etc + "/ca.pem\n";
   }
-  const string before = text::replace(sys::readFile(folders.settings()).value_or(""), "\ufeff", "");
-  for (const string &line : text::split(before, "\r\n")) {
-    if (!text::isOneOf(settings::parseLine(line).first, {"url", "proxy", "ca_file"}))
-      file += line + "\n";
+  const string oldFile = sys::readFile(folders.settings()).value_or("");
+  for (const string &line : text::split(settings::normalizeWhitespace(oldFile), "\n")) {
+    const string key = settings::parseLine(line).first;
+    if (!text::isOneOf(key, {"url", "proxy", "ca_file"})) file += line + "\n";
   }
   sys::writeFile(folders.settings(), file);
 }
@@ -3802,7 +3835,7 @@ int enroll(const verbs::Context &context) {
   const Settings given = parseArguments(context.arguments);
   if (!given.caFile.empty())
     sys::require(sys::readFile(given.caFile).has_value(), "read " + given.caFile);
-  prepareFolders(folders);
+  createDirectories(folders);
   const Fields request{{"code", readCode()}, {"hostname", service::hostname()}};
   courier::Courier courier(given, "", 0);
   courier.send("enroll", request, service::kPatienceMs);
@@ -3840,8 +3873,13 @@ class Entrance {
   Fields admitSession() {
     optional<Fields> record = approvalOfConnection();
     if (!record) record = askForSession();
-    // PAM approved it, and sshd has not yet been reloaded to leave this account out.
-    if (!record->has("planned")) plan(*record, settings::load(folders_));
+    // PAM admitted the connection, and sshd has not been reloaded to exclude this account yet.
+    if (!record->has("planned")) {
+      const bool isUnattended = plan(*record, settings::load(folders_)).unattended;
+      if ((*record)["admitted_by"] == "unattended" && !isUnattended) {
+        throw Refusal("this connection was admitted for an unattended key only");
+      }
+    }
     if (client_.isGone()) throw Refusal(attempt::expired("withdrawn").refusal());
     return *record;
   }

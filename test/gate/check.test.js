@@ -41,6 +41,10 @@ const GAPS = {
     { script: 'rm /etc/shellnod/sshd.conf' },
     /sshd\.conf.* is missing/,
   ],
+  'a state directory that others can write': [
+    { script: 'chmod 777 /var/lib/shellnod' },
+    /\/var\/lib\/shellnod must belong to root/,
+  ],
   'a gate that is not setuid': [
     { script: `chmod 755 ${INSTALLED_GATE}` },
     /Fix: install -m 4755/,

@@ -1,5 +1,5 @@
 import { certify } from '../support/sshKeys.js';
-import { assertHas, assertRefused } from './support/outcomes.js';
+import { assertHas, assertRefused, assertTakes } from './support/outcomes.js';
 import {
   assertNotLifted,
   assertRestricted,
@@ -44,6 +44,24 @@ describeGate('a key whose options the gate cannot learn', {}, it => {
       await assertUnrestricted(rig, key);
     });
   }
+
+  it('can still type an emergency key after a mistake elsewhere in gate.conf', async rig => {
+    const { flags } = await externalKey(rig);
+    await rig.addSetting(STATEMENT);
+    const emergencyKey = await rig.emergencyKey();
+
+    await rig.addSetting('nonsense');
+
+    await assertTakes(await rig.prompt({ flags }), emergencyKey);
+  });
+
+  it('is refused while gate.conf both states and denies that it has none', async rig => {
+    const { flags } = await externalKey(rig);
+
+    await rig.addSetting(`${STATEMENT}\nexternal_keys_unrestricted = no`);
+
+    await assertRefused(rig.login({ flags }), RegExp(STATEMENT));
+  });
 
   it('leaves the keys in files as they were', async rig => {
     await externalKey(rig);

@@ -81,6 +81,18 @@ describeGate('an unattended key', { tools: ['rrsync', 'curl'] }, it => {
     assertHas((await rig.phone.logs())[0], UNATTENDED);
   });
 
+  it('passes the connection guard from a file that only its group can read', async rig => {
+    await listKey(rig);
+    await rig.host.sh(
+      'chown root:backup "$1"; chmod 640 "$1"',
+      '/home/backup/.ssh/authorized_keys',
+    );
+    await guardConnections(rig, user);
+    rig.network.cut();
+
+    await assertRunsJobUnasked(rig);
+  });
+
   it('opens no tunnel through the connection guard', async rig => {
     await listKey(rig, `command="${JOB}"`);
     await guardConnections(rig, user);

@@ -27,7 +27,10 @@ export async function createNetwork(host, service) {
   /** Accepts connections and never says a word. */
   const goSilent = () => replaceWith(() => host.listen(service.port));
 
-  /** Answers with `respond({path, headers, body})`'s `{status, body}`. */
+  /**
+   * Serves HTTPS at the service's address. `respond({path, headers, body})`
+   * returns each reply as `{status, headers, body}`.
+   */
   async function impersonate(respond, { certFile, keyFile } = service) {
     const tls = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
     const server = createServer(tls, (request, response) =>
@@ -35,7 +38,9 @@ export async function createNetwork(host, service) {
         .then(body =>
           respond({ path: request.url, headers: request.headers, body }),
         )
-        .then(({ status = 200, body }) => response.writeHead(status).end(body))
+        .then(({ status = 200, headers, body }) =>
+          response.writeHead(status, headers).end(body),
+        )
         .catch(() => response.destroy()),
     );
     (await goSilent()).on('connection', socket =>

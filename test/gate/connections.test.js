@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { startSshd } from '../../dev/openssh.js';
 import { waitUntil } from '../support/waitUntil.js';
 import {
   assertAdmitted,
@@ -25,6 +26,14 @@ async function approvedConnection(rig) {
   );
   return connection;
 }
+
+const backdateGrant = (host, minuteCount) =>
+  host.sh(
+    `cd /var/lib/shellnod/connections
+     granted_at=$(sed -n s/^at=//p *)
+     sed -i "s/^at=.*/at=$((granted_at - $1 * 60000))/" *`,
+    `${minuteCount}`,
+  );
 
 describeGate('the sessions of one connection', {}, it => {
   it('share one approval when they start together', async rig => {
@@ -78,6 +87,24 @@ describeGate('the sessions of one connection', {}, it => {
     await approvedConnection(rig);
 
     await assertRefused(await rig.deny(rig.login()), /denied/);
+  });
+
+  it('ask again after an hour', async rig => {
+    const { host } = rig;
+    // A grant stores the uptime, so backdating it needs more than an hour of it.
+    const withUptime = ['unshare', '--time', '--fork', '--boottime=7200'];
+    const portFlags = ['-p', '2200'];
+    await startSshd('/etc/ssh/sshd_config', sshd =>
+      host.start([...withUptime, ...sshd, ...portFlags]),
+    );
+    const { flags } = await openSharedConnection(host, { flags: portFlags });
+    await assertAdmitted(await rig.approve(rig.login({ flags })));
+
+    await backdateGrant(host, 57);
+    await assertAdmitted(rig.login({ flags }));
+
+    await backdateGrant(host, 3);
+    await assertRefused(await rig.deny(rig.login({ flags })), /denied/);
   });
 
   it('ask again once a sync shows the approving phone revoked', async rig => {

@@ -8,33 +8,37 @@ import Button from './Button.jsx';
 import Row from './Row.jsx';
 import Section from './Section.jsx';
 
-const NAMED = { atFirst: 5, perTap: 50 };
+const INITIAL_ROW_COUNT = 5;
+const PAGE_SIZE = 50;
 
 function Coverage({ servers, whenAll, whenBehind }) {
-  const [named, setNamed] = useState(NAMED.atFirst);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const total = servers.length;
-  const behind = servers.filter(server => !server.upToDate);
+  const unsyncedServers = servers.filter(server => !server.upToDate);
   const noun = total === 1 ? 'server' : 'servers';
   return (
     <>
       <Banner
-        tone={behind.length > 0 ? 'warning' : 'success'}
-        title={`${total - behind.length} of ${total} ${noun} up to date`}
-        message={behind.length > 0 ? whenBehind : whenAll}
+        tone={unsyncedServers.length > 0 ? 'warning' : 'success'}
+        title={`${
+          total - unsyncedServers.length
+        } of ${total} ${noun} up to date`}
+        message={unsyncedServers.length > 0 ? whenBehind : whenAll}
       />
-      {behind.slice(0, named).map(({ id, name, lastContactAt }) => (
+      {unsyncedServers.slice(0, rowCount).map(({ id, name, lastContactAt }) => (
         <Row
           key={id}
+          mono
           icon="sync-alert"
           title={untrusted(name)}
           detail={`Last contact ${timeAgo(lastContactAt)}`}
         />
       ))}
-      {behind.length > named && (
+      {unsyncedServers.length > rowCount && (
         <Button
           kind="plain"
-          title={`Show more (${behind.length - named})`}
-          onPress={() => setNamed(named + NAMED.perTap)}
+          title={`Show more (${unsyncedServers.length - rowCount})`}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
     </>

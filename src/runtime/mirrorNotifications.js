@@ -3,7 +3,7 @@ import { serviceNow } from '../stores/useClockStore.js';
 import { checkDelivery } from '../stores/useDeliveryStore.js';
 import useRequestsStore from '../stores/useRequestsStore.js';
 import { isInFront, onResume } from '../utils/appState.js';
-import { loginName, loginOrigin } from '../utils/loginText.js';
+import { formatLoginOrigin, loginName } from '../utils/loginText.js';
 
 /** Keeps one notification per pending request. Returns a cleanup function. */
 export default function mirrorNotifications() {
@@ -16,7 +16,7 @@ export default function mirrorNotifications() {
     await notifications.showRequest({
       id: request.id,
       title: `SSH login: ${loginName(request)}`,
-      body: `${request.reference} · ${loginOrigin(request)}`,
+      body: `${request.reference} · ${formatLoginOrigin(request)}`,
       timeoutMs: Math.max(1, Date.parse(request.expiresAt) - serviceNow()),
       quiet: request.quiet || isInFront(),
     });

@@ -17,15 +17,16 @@ function Request({ login, prompted }) {
     return <PendingRequest request={login} decision={decision} />;
   }
   const { choice } = decision;
-  const wasAsked = prompted || choice !== null;
-  const isOwnAnswer =
+  const wasPrompted = prompted || choice !== null;
+  const isOwnDecision =
     login.decidedDeviceId === deviceId && login.status !== OPPOSITE_OF[choice];
   const byPhone = login.method === 'push' && login.decidedDeviceModel !== null;
   return (
     <RequestResult
       login={login}
-      overtaken={wasAsked && byPhone && !isOwnAnswer}
-      objected={choice === 'deny'}
+      wasPrompted={wasPrompted}
+      wasDecidedElsewhere={wasPrompted && byPhone && !isOwnDecision}
+      wasDenyPressed={choice === 'deny'}
     />
   );
 }

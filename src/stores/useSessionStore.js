@@ -58,7 +58,7 @@ export async function restoreSession() {
   useSessionStore.setState(session);
 }
 
-/** Takes the reply to a finished sign-in. */
+/** Stores and activates the session in `reply`, from `verify` or `resetPassword`. */
 export async function startSession(reply) {
   const baseUrl = usePreferencesStore.getState().serviceAddress;
   const session = lasting({ ...reply, baseUrl });
@@ -68,6 +68,7 @@ export async function startSession(reply) {
   }
   aimApi(session);
   useSessionStore.setState({ ...session, isNew: reply.isNew, endedBy: null });
+  await world.notifications.dismiss(SIGNED_OUT_NOTICE.id);
 }
 
 /** Deletes the account's secrets, cached data and notifications from the phone. */

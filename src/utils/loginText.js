@@ -4,10 +4,14 @@ import untrusted from './untrusted.js';
 export const loginName = ({ unixUser, serverName }) =>
   `${untrusted(unixUser)}@${untrusted(serverName)}`;
 
-export const loginOrigin = ({ sessionType, sourceIp, newAddress }) =>
-  `${sessionType} from ${newAddress ? 'new address ' : ''}${untrusted(
-    sourceIp,
-  )}`;
+export const formatSessionType = sessionType =>
+  sessionType === 'other' ? 'other session' : sessionType;
+
+export function formatLoginOrigin({ sessionType, sourceIp, newAddress }) {
+  const address = untrusted(sourceIp);
+  const origin = newAddress ? `new address ${address}` : address;
+  return `${formatSessionType(sessionType)} from ${origin}`;
+}
 
 const WISHES = {
   shell: 'wants to open a shell',

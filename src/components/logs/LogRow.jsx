@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { METHOD_LABELS, outcomeOf } from '../../data/outcomes.js';
 import useLargeText from '../../hooks/useLargeText.js';
 import { GUTTER } from '../../theme/metrics.js';
-import { loginName } from '../../utils/loginText.js';
+import { formatSessionType, loginName } from '../../utils/loginText.js';
 import { clockTime } from '../../utils/times.js';
 import untrusted from '../../utils/untrusted.js';
 import Icon from '../Icon.jsx';
@@ -48,7 +48,7 @@ export default function LogRow({ login }) {
             </Text>
           </View>
           <Text variant="detail">
-            {login.sessionType} from{' '}
+            {formatSessionType(login.sessionType)} from{' '}
             <Text variant="detail" mono>
               {untrusted(login.sourceIp)}
             </Text>

@@ -13,7 +13,7 @@ import Text from '../Text.jsx';
 import DenialAdvice from './DenialAdvice.jsx';
 import LoginFacts from './LoginFacts.jsx';
 
-function WaysOn() {
+function ResultButtons() {
   const navigation = useNavigation();
   const armed = useArmed();
   const count = useRequestsStore(({ waiting }) => waiting.length);
@@ -33,26 +33,33 @@ function WaysOn() {
 }
 
 /**
- * `overtaken`: the user was asked, but another answer came first. `objected`:
- * the user tapped Deny, whether or not that was in time.
+ * `wasPrompted`: the user came to decide `login`, not from the log.
+ * `wasDecidedElsewhere`: another device's decision arrived first.
+ * `wasDenyPressed`: the user pressed Deny, whether or not it took effect.
  */
-export default function RequestResult({ login, overtaken, objected }) {
+export default function RequestResult({
+  login,
+  wasPrompted,
+  wasDecidedElsewhere,
+  wasDenyPressed,
+}) {
   const { label, icon, tone } = outcomeOf(login);
-  const title = overtaken
+  const title = wasDecidedElsewhere
     ? `Already decided by ${untrusted(login.decidedDeviceModel)}`
     : label;
-  const isSuspect = (objected || login.status === 'denied') && !login.test;
+  const isSuspect =
+    (wasDenyPressed || login.status === 'denied') && !login.test;
   useAnnouncement(title);
 
   return (
-    <Screen footer={<WaysOn />}>
-      <View style={styles.verdict}>
+    <Screen footer={wasPrompted && <ResultButtons />}>
+      <View style={styles.summary}>
         <Emblem icon={icon} tone={tone} />
         <Text variant="title" center>
           {title}
         </Text>
         <Text tone="muted" center>
-          {overtaken && `${label}. `}
+          {wasDecidedElsewhere && `${label}. `}
           {resultText(login)}
         </Text>
       </View>
@@ -62,4 +69,4 @@ export default function RequestResult({ login, overtaken, objected }) {
   );
 }
 
-const styles = StyleSheet.create({ verdict: { alignItems: 'center', gap: 4 } });
+const styles = StyleSheet.create({ summary: { alignItems: 'center', gap: 4 } });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { REQUEST_LIFETIME_SEC } from '../../../common/limits.js';
 import useArmed from '../../hooks/useArmed.js';
-import { loginName } from '../../utils/loginText.js';
+import { formatSessionType, loginName } from '../../utils/loginText.js';
 import { clockTime } from '../../utils/times.js';
 import untrusted from '../../utils/untrusted.js';
 import CountdownRing from '../CountdownRing.jsx';
@@ -38,7 +38,7 @@ function RequestRow({ request }) {
       }
     >
       <Text variant="detail">
-        {request.sessionType} from{' '}
+        {formatSessionType(request.sessionType)} from{' '}
         <Text variant="detail" tone="text" mono>
           {untrusted(request.sourceIp)}
         </Text>

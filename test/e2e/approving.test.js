@@ -33,7 +33,7 @@ async function assertUnprompted({ host, phone }, row) {
 }
 
 describeWithStack('approving on the phone', stack => {
-  test('check 3, strict approval: Approve opens the shell', async () => {
+  test('acceptance check 3: in Strict mode, Approve opens the shell', async () => {
     const { host, phone } = await guardedHost(stack);
     const ssh = host.ssh({ terminal: true });
     await phone.tap('Review');
@@ -58,7 +58,7 @@ describeWithStack('approving on the phone', stack => {
     });
   });
 
-  test('check 3, strict approval: the notification opens its own request', async () => {
+  test('acceptance check 3: the notification opens its own request', async () => {
     const { host, phone } = await guardedHost(stack);
     await phone.openTab('Settings');
     const other = await loginAtPrompt(host);
@@ -71,9 +71,14 @@ describeWithStack('approving on the phone', stack => {
     await phone.tap('Approve');
     await assertAdmitted(mine);
     assert.ok(other.isRunning());
+    await closeResult(phone, 'Approved');
+    await waitForLogRow(phone.page, {
+      outcome: 'Approved',
+      device: phone.model,
+    });
   });
 
-  test('check 4, denial: the session closes, and the log names this phone', async () => {
+  test('acceptance check 4: Deny closes the session, and the log names this phone', async () => {
     const { host, phone } = await guardedHost(stack);
     const ssh = await loginAtPrompt(host);
     await phone.tap('Later');
@@ -86,7 +91,7 @@ describeWithStack('approving on the phone', stack => {
     await waitForLogRow(phone.page, { outcome: 'Denied', device: phone.model });
   });
 
-  test('check 6, permissive window: an address approved two hours ago is not asked again', async () => {
+  test('acceptance check 6: in Permissive mode, an address approved two hours ago is not asked again', async () => {
     const { owner, host, phone } = await guardedHost(stack);
     await owner.setMode('permissive');
     const first = await loginAtPrompt(host);
@@ -100,13 +105,13 @@ describeWithStack('approving on the phone', stack => {
     );
   });
 
-  test('check 7, disabled mode: no prompt, and the login is logged', async () => {
+  test('acceptance check 7: in Disabled mode, a login is logged without a prompt', async () => {
     const { owner, host, phone } = await guardedHost(stack);
     await owner.setMode('disabled');
     await assertUnprompted({ host, phone }, { outcome: 'Logged only' });
   });
 
-  test('check 8, sftp: a file arrives whole, and the log says sftp', async t => {
+  test('acceptance check 8: an approved sftp session transfers a file, and the log says sftp', async t => {
     const { host, phone } = await guardedHost(stack);
     const [source, target] = ['sent', 'received'].map(name =>
       join(stack.service.dir, name),

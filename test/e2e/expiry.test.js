@@ -15,7 +15,7 @@ const LIFETIME_MS = REQUEST_LIFETIME_SEC * 1000;
 
 describeWithStack('an ignored request', stack => {
   test(
-    'check 5, expiry: the session closes after 120 s, and the log says expired',
+    'acceptance check 5: an ignored login closes after 120 s, and the log says expired',
     { timeout: 3 * LIFETIME_MS },
     async () => {
       const { host, phone } = await guardedHost(stack);

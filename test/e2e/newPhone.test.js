@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { freshEmail, PASSWORD } from '../support/service/client.js';
 import { describeWithStack } from './support/describeWithStack.js';
+import { waitForLogRow } from './support/logsTab.js';
 import {
   assertAdmitted,
   assertRefuses,
@@ -32,7 +33,7 @@ describeWithStack('a new phone', stack => {
     return phone;
   }
 
-  test('acceptance check 1: new account', async () => {
+  test('acceptance check 1: signing up registers the phone and shows ten emergency keys', async () => {
     const phone = await stack.openPhone({ model: 'Fairphone 5' });
     await phone.tap('Create account');
     await phone.sees('Continue');
@@ -51,13 +52,15 @@ describeWithStack('a new phone', stack => {
     await phone.tap('Done');
     await phone.sees('10 of 10 unused');
 
-    await phone.tap('Back');
+    await phone.tap('Continue');
+    await phone.openTab('Logs');
+    await phone.sees('No login attempts recorded yet.');
     await openSetting(phone, 'Devices');
     await phone.sees('Fairphone 5');
     await phone.sees('This phone');
   });
 
-  test('acceptance check 12: lost device', async () => {
+  test('acceptance check 12: after phone A is revoked, a login prompts only phone B', async () => {
     const owner = await stack.service.signUp({ model: 'Phone A' });
     const host = await stack.startHost(owner);
     const phoneA = await stack.openPhone({ session: owner });
@@ -72,6 +75,12 @@ describeWithStack('a new phone', stack => {
     assert.equal(await phoneA.notifications.filter(prompt).count(), 0);
     await phoneB.tap('Approve');
     await assertAdmitted(ssh);
+    await phoneB.tap('Done');
+    await phoneB.tap('Back');
+    await waitForLogRow(phoneB.page, {
+      outcome: 'Approved',
+      device: 'Phone B',
+    });
   });
 
   test('a server that has learnt of a revocation takes only the new phone’s codes', async t => {

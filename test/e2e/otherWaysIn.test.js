@@ -30,14 +30,13 @@ async function logInOnceByKey({ host, keys }) {
 
 async function assertKeyWasSpent({ phone }) {
   await phone.sees('9 of 10 unused');
-  await phone.notifications.filter({ hasText: /emergency key/i }).waitFor();
   await phone.tap('Back');
   await waitForLogRow(phone.page, BY_EMERGENCY_KEY);
 }
 
 describeWithStack('the other ways in', stack => {
   /** An account with keys and a server, and its phone on the keys screen. */
-  async function setUp() {
+  async function createFixture() {
     const owner = await stack.service.signUp();
     const { keys } = await owner.makeKeys();
     const host = await stack.startHost(owner);
@@ -45,36 +44,46 @@ describeWithStack('the other ways in', stack => {
     await openSetting(phone, 'Emergency keys');
     await phone.sees('10 of 10 unused');
     await phone.sees('Every server holds this set.');
-    return { keys, host, phone };
+    return { owner, keys, host, phone };
   }
 
-  async function withServiceStopped(logIn, setting) {
+  async function withServiceStopped(logIn, fixture) {
     await stack.service.stop();
-    await logIn(setting).finally(() => stack.service.start());
-    await setting.host.sync();
+    await logIn(fixture).finally(() => stack.service.start());
+    await fixture.host.sync();
   }
 
-  test('acceptance check 9: offline code', async () => {
-    const setting = await setUp();
-    await logInOnceByOfflineCode(setting);
-    await waitForLogRow(setting.phone.page, BY_OFFLINE_CODE);
+  test('acceptance check 9: an offline response is accepted once', async () => {
+    const fixture = await createFixture();
+    await logInOnceByOfflineCode(fixture);
+    await waitForLogRow(fixture.phone.page, BY_OFFLINE_CODE);
   });
 
-  test('acceptance check 9: offline code, with the service stopped', async () => {
-    const setting = await setUp();
-    await withServiceStopped(logInOnceByOfflineCode, setting);
-    await waitForLogRow(setting.phone.page, BY_OFFLINE_CODE);
+  test('acceptance check 9: with the service stopped, an offline response is accepted once', async () => {
+    const fixture = await createFixture();
+    await withServiceStopped(logInOnceByOfflineCode, fixture);
+    await waitForLogRow(fixture.phone.page, BY_OFFLINE_CODE);
   });
 
-  test('acceptance check 10: emergency key', async () => {
-    const setting = await setUp();
-    await logInOnceByKey(setting);
-    await assertKeyWasSpent(setting);
+  test('acceptance check 10: an emergency key admits once, and the unused count drops', async () => {
+    const fixture = await createFixture();
+    await logInOnceByKey(fixture);
+    await fixture.phone.notifications
+      .filter({ hasText: 'An emergency key was used' })
+      .waitFor();
+    await assertKeyWasSpent(fixture);
   });
 
-  test('acceptance check 10: emergency key, with the service stopped', async () => {
-    const setting = await setUp();
-    await withServiceStopped(logInOnceByKey, setting);
-    await assertKeyWasSpent(setting);
+  test('acceptance check 10: with the service stopped, an emergency key admits once', async () => {
+    const fixture = await createFixture();
+    await withServiceStopped(logInOnceByKey, fixture);
+    // A notice reaches only connected phones, and the gate can sync before this
+    // one has reconnected. The mail is delivered either way.
+    await stack.service.inbox.waitFor(
+      ({ to, subject }) =>
+        to === fixture.owner.email &&
+        subject.includes('An emergency key was used'),
+    );
+    await assertKeyWasSpent(fixture);
   });
 });

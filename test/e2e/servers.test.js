@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { hostname } from 'node:os';
 import { test } from 'node:test';
+import { approve } from './support/approving.js';
 import { describeWithStack } from './support/describeWithStack.js';
-import { openSetting } from './support/recovery.js';
+import { waitForLogRow } from './support/logsTab.js';
+import { loginAtPrompt, openSetting } from './support/recovery.js';
 
 async function assertAdmitsWithNotice(host) {
   const { code, stdout, stderr } = await host.ssh({ command: 'echo in' }).exit;
@@ -23,7 +25,8 @@ describeWithStack('adding and removing servers', stack => {
     await phone.tap(/^Production Strict ·/);
     const code = await phone.text(/^\w{4}-\w{4}$/).innerText();
 
-    await (await stack.startHost()).enroll(code);
+    const host = await stack.startHost();
+    await host.enroll(code);
     await phone.sees(`${hostname()} is enrolled`);
     await phone.tap('Done');
     await phone.button('Production Strict 1 server').waitFor();
@@ -31,6 +34,13 @@ describeWithStack('adding and removing servers', stack => {
 
     const another = await stack.startHost();
     await assert.rejects(another.enroll(code), /already (been )?used/);
+
+    await loginAtPrompt(host);
+    await approve(phone);
+    await waitForLogRow(phone.page, {
+      outcome: 'Approved',
+      server: hostname(),
+    });
   });
 
   test('a removed server admits with a notice', async () => {

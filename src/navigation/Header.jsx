@@ -5,7 +5,7 @@ import IconButton from '../components/IconButton.jsx';
 import Text from '../components/Text.jsx';
 import { GUTTER, MAX_BAR_FONT_SCALE } from '../theme/metrics.js';
 
-/** Unlike the navigators' own header, this one grows with large text. */
+/** Unlike the navigators' default header, this one wraps instead of truncating. */
 export default function Header({ back, navigation, options, route }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

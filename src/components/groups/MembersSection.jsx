@@ -3,7 +3,6 @@ import { may } from '../../../common/permissions.js';
 import { ROLE_TERMS } from '../../data/groupTerms.js';
 import { openSheet } from '../../stores/useSheetStore.js';
 import Button from '../Button.jsx';
-import IconButton from '../IconButton.jsx';
 import Row from '../Row.jsx';
 import Section from '../Section.jsx';
 import SwipeRow from '../SwipeRow.jsx';
@@ -17,21 +16,22 @@ function MemberRow({ group, member }) {
     self && 'you',
     status === 'invited' && 'invited, has not signed up yet',
   ];
-  const lines = { title: email, detail: detail.filter(Boolean).join(' · ') };
+  const rowProps = { title: email, detail: detail.filter(Boolean).join(' · ') };
   if (self || !may(group.role, 'share')) {
-    return <Row {...lines} />;
+    return <Row {...rowProps} />;
   }
-  const revoke = () => revokeMember(group, member);
+  const revokeAccess = () => revokeMember(group, member);
   return (
-    <SwipeRow label="Revoke" onSwipe={revoke}>
+    <SwipeRow label="Revoke" onSwipe={revokeAccess}>
       <Row
-        {...lines}
+        {...rowProps}
         control={
-          <IconButton
-            icon="account-remove-outline"
+          <Button
+            kind="plain"
+            title="Revoke"
             tone="danger"
             label={`Revoke ${email}`}
-            onPress={revoke}
+            onPress={revokeAccess}
           />
         }
       />

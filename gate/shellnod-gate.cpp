@@ -754,6 +754,10 @@ struct Folders {
   string connections() const { return var + "/connections/"; }
   string sshdAnswers() const { return var + "/sshd/"; }
 
+  bool hasEnrollmentFiles() const {
+    return sys::exists(identity()) || sys::exists(state()) || sys::exists(rules());
+  }
+
   // A folder given with --dir is the caller's own, and is nobody else's concern.
   void requireRootOnly(const string &path) const {
     if (!installed || !sys::exists(path)) return;
@@ -2103,10 +2107,13 @@ class Finder {
     const spwd *shadow = getspnam(user_.name.c_str());
     const bool isPasswordLocked =
         shadow != nullptr && (*shadow->sp_pwdp == '!' || *shadow->sp_pwdp == '*');
-    const bool hasOtherMethods = config_["gssapiauthentication"] == "yes" ||
-                                 config_["hostbasedauthentication"] == "yes" ||
-                                 pam::hasExternalAuth(config_);
-    if (isPasswordLocked && !hasOtherMethods && hasOnlyRestrictedKeys(user_, config_)) {
+    const auto isEnabled = [&](const string &method) {
+      return config_[method + "authentication"] == "yes";
+    };
+    const bool acceptsPassword = (isEnabled("password") || isEnabled("kbdinteractive")) &&
+                                 (!isPasswordLocked || pam::hasExternalAuth(config_));
+    if (acceptsPassword || isEnabled("gssapi") || isEnabled("hostbased")) return;
+    if (hasOnlyRestrictedKeys(user_, config_)) {
       throw Refusal("sshd names no key, but this account has no password and only restricted keys");
     }
   }
@@ -3986,14 +3993,12 @@ bool hasConnectionGuard(const User &user, const Folders &folders) {
   }
 }
 
-// PAM runs this for every account. Those that are not named meet the forced command afterwards.
+// PAM runs this for every account. Those without the connection guard get the forced command.
 int guardConnection(const verbs::Context &context) {
   const auto &[caller, folders, arguments] = context;
   const auto name = caller.variable("PAM_USER");
   if (!name) throw Refusal("`pam` is for sshd's PAM file: " + pam::howToAdd());
-  const bool everEnrolled = sys::exists(folders.identity()) || sys::exists(folders.state()) ||
-                            sys::exists(folders.rules());
-  if (caller.variable("PAM_TYPE") == "close_session" || !everEnrolled) return 0;
+  if (caller.variable("PAM_TYPE") == "close_session" || !folders.hasEnrollmentFiles()) return 0;
 
   const auto user = users::named(*name);
   if (!user) throw Refusal("there is no account called " + *name);
@@ -4020,12 +4025,15 @@ int runVerb(const Caller &caller, const Folders &folders, const List &arguments)
   const string &name = arguments[0];
   const bool takesArguments = name == "enroll" || name == "guard-connection";
   if (verbs.count(name) == 0 || (arguments.size() > 1 && !takesArguments)) {
-    const bool asked = name == "--help" || name == "-h" || name == "help";
-    sys::writeAll(asked ? STDOUT_FILENO : STDERR_FILENO, verbs::kUsage);
-    return asked ? 0 : 2;
+    const bool isHelp = text::isOneOf(name, {"--help", "-h", "help"});
+    sys::writeAll(isHelp ? STDOUT_FILENO : STDERR_FILENO, verbs::kUsage);
+    return isHelp ? 0 : 2;
   }
   if (folders.installed && geteuid() != 0) throw Refusal("`" + name + "` is for root only");
-  // These two have a request to withdraw first. The others can be interrupted anywhere.
+  if (name != "enroll" && name != "pam" && !folders.hasEnrollmentFiles()) {
+    throw Refusal("this server is not enrolled. Start with `shellnod-gate enroll URL`");
+  }
+  // test and pam keep signals blocked, so that they can withdraw their request before they exit.
   if (name != "test" && name != "pam") caller.allowInterrupts();
   return verbs.at(name)({caller, folders, {arguments.begin() + 1, arguments.end()}});
 }

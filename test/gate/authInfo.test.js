@@ -43,6 +43,19 @@ describeGate('a restricted key that rewrites SSH_USER_AUTH', {}, it => {
     await assertRefused(rig.login(connection), /has no password/);
   });
 
+  it('cannot pose as a password that sshd does not accept', async rig => {
+    await addRestrictedAccount(rig);
+    await rig.host.sh(`echo ${user}:swordfish | chpasswd`);
+    await rig.host.configure({
+      settings: 'PasswordAuthentication no\nKbdInteractiveAuthentication no',
+    });
+    const connection = await openConnection(rig);
+
+    await rewriteAuthInfo(rig, 'password');
+
+    await assertRefused(rig.login(connection), /has no password/);
+  });
+
   it('changes nothing once its connection is admitted', async rig => {
     const unrestrictedKey = await rig.sshKey('unrestricted');
     await addRestrictedAccount(rig, unrestrictedKey.line);

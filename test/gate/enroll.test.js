@@ -41,6 +41,12 @@ async function assertEnrollFails(rig, options, cause) {
 }
 
 describeGate('enroll', { enrolled: false, tools: ['script'] }, it => {
+  it('is what the other commands ask for first', async rig => {
+    for (const verb of ['check', 'test', 'sync']) {
+      await assertRefused(rig.verb(verb), /not enrolled.*shellnod-gate enroll/);
+    }
+  });
+
   it('adds the server to the app, already synced', async rig => {
     await runEnroll(rig);
 

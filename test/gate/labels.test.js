@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { assertAdmitted, assertHas, PROOF } from './support/outcomes.js';
 import { describeGate } from './support/suite.js';
 
@@ -42,6 +44,23 @@ describeGate('what the phone is told of a login', {}, it => {
       const [latest] = await rig.phone.logs();
       assert.equal(latest.sessionType, sessionType, command);
     }
+  });
+
+  it("never includes the user's password", async rig => {
+    const { host } = rig;
+    const askpass = join(host.dir, 'askpass');
+    await writeFile(askpass, '#!/bin/sh\necho swordfish\n', { mode: 0o755 });
+    await host.sh('echo admin:swordfish | chpasswd');
+    const getTraffic = await rig.network.record();
+
+    const ssh = rig.login({
+      flags: ['-oBatchMode=no', '-oPreferredAuthentications=password'],
+      env: { SSH_ASKPASS: askpass, SSH_ASKPASS_REQUIRE: 'force' },
+    });
+
+    await assertAdmitted(await rig.approve(ssh));
+    assert.match(getTraffic(), /^user=admin$/m);
+    assert.doesNotMatch(getTraffic(), /swordfish/);
   });
 
   it('never includes the command', async rig => {

@@ -4,6 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describeGate } from './support/suite.js';
 
+const PAYLOAD_BYTES = 1024 * 1024;
 const SFTP_SERVER = '/usr/lib/openssh/sftp-server';
 const SFTP = 'echo put payload copy | sftp -F ssh_config -b - $1';
 
@@ -24,7 +25,7 @@ describeGate('a file transfer', { tools: ['rsync', 'git'] }, it => {
       const { host, phone } = rig;
       await host.configure({ sftp });
       for (const target of ['plain', 'guarded']) {
-        await writeFile(join(host.dir, target), randomBytes(1 << 20));
+        await writeFile(join(host.dir, target), randomBytes(PAYLOAD_BYTES));
       }
 
       const { code } = await compareScript(rig, `cp $1 payload; ${script}`);

@@ -38,6 +38,11 @@ test('shows the facts of a login, with the owner of a shared group', async () =>
   }
 });
 
+test('an sftp login does not ask for a reference that its client hides', async () => {
+  await reviewRequest({ sessionType: 'sftp' });
+  expect(screen.getByText(/check the address and time/)).toBeVisible();
+});
+
 test('Approve approves, and Done returns to an empty list', async () => {
   const { login } = await reviewRequest();
   await press('Approve');

@@ -8,15 +8,19 @@ import Text from '../Text.jsx';
 /** What the admin compares with the terminal, and the time left to do it. */
 export default function ReferencePanel({ request }) {
   const { colors } = useTheme();
-  const spelledOut = [...request.reference].join(' ');
+  const spelling = [...request.reference].join(' ');
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface }]}>
       <View style={styles.lines}>
         <Text variant="detail">Reference</Text>
-        <Text variant="code" accessibilityHint={spelledOut} style={styles.code}>
+        <Text variant="code" accessibilityHint={spelling} style={styles.code}>
           {request.reference}
         </Text>
-        <Text variant="detail">Check it in your terminal.</Text>
+        <Text variant="detail">
+          {request.sessionType === 'sftp'
+            ? 'sftp and scp hide it, so check the address and time.'
+            : 'Check it in your terminal.'}
+        </Text>
       </View>
       <CountdownRing
         expiresAt={request.expiresAt}

@@ -22,46 +22,47 @@ function KeysBanner() {
   );
 }
 
-function EarlierDevicesBanner() {
+// Includes newer devices, because a disconnected phone misses their notice.
+function OtherDevicesBanner() {
   const navigation = useNavigation();
-  const { data: devices, keepsEarlier } = useRemote(useDevicesStore);
-  const addedAt = devices?.find(device => device.current)?.createdAt;
-  const earlier = devices?.filter(device => device.createdAt < addedAt);
-  if (keepsEarlier || !earlier?.length) {
+  const { data: devices, keptDeviceIds } = useRemote(useDevicesStore);
+  const unreviewedDevices = (devices ?? []).filter(
+    ({ id, current }) => !current && !keptDeviceIds.includes(id),
+  );
+  if (unreviewedDevices.length === 0) {
     return null;
   }
-  const isOne = earlier.length === 1;
+  const isSingle = unreviewedDevices.length === 1;
+  const keepDevices = () =>
+    useDevicesStore.setState({ keptDeviceIds: devices.map(({ id }) => id) });
   return (
     <Banner
       tone="primary"
       icon="cellphone-link"
       title={
-        isOne
-          ? `${untrusted(earlier[0].model)} can still approve logins`
-          : `${earlier.length} other devices can still approve logins`
+        isSingle
+          ? `${untrusted(unreviewedDevices[0].model)} can also approve logins`
+          : `${unreviewedDevices.length} other devices can also approve logins`
       }
-      message="Revoke any phone that you have lost or replaced."
+      message="Revoke any phone that is lost, replaced or not yours."
       actions={[
         {
           title: 'Review',
           label: 'Review devices',
           onPress: () => navigation.navigate('Devices'),
         },
-        {
-          title: isOne ? 'Keep it' : 'Keep them',
-          onPress: () => useDevicesStore.setState({ keepsEarlier: true }),
-        },
+        { title: isSingle ? 'Keep it' : 'Keep them', onPress: keepDevices },
       ]}
     />
   );
 }
 
-/** What could lock the user out, or let a lost phone in. */
+/** Warnings about the account's emergency keys and other devices. */
 export default function AccountBanners() {
   return (
     <>
       <KeysBanner />
-      <EarlierDevicesBanner />
+      <OtherDevicesBanner />
     </>
   );
 }

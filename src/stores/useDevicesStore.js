@@ -1,12 +1,12 @@
 import { world } from '../services/world.js';
 import createRemoteStore from './createRemoteStore.js';
 
-/** `keepsEarlier`: the user wants the devices from before this one to stay. */
+/** `keptDeviceIds` lists the devices that the user chose not to revoke. */
 export default createRemoteStore(
   {
     load: async () => (await world.api.listDevices()).devices,
     subjects: ['devices'],
-    cache: { name: 'devices', version: 1, fields: ['keepsEarlier'] },
+    cache: { name: 'devices', version: 1, fields: ['keptDeviceIds'] },
   },
-  () => ({ keepsEarlier: false }),
+  () => ({ keptDeviceIds: [] }),
 );

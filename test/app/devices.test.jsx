@@ -10,7 +10,7 @@ import {
 import { giveCode, givePassword, renderNewPhone } from './support/signIn.js';
 import { openTab, press, type } from './support/user.js';
 
-const OFFER = 'iPhone 16 can still approve logins';
+const OFFER = 'iPhone 16 can also approve logins';
 
 async function signInAfterAnotherPhone() {
   const world = await renderNewPhone();
@@ -48,6 +48,15 @@ test('keeping the earlier phone ends the offer for good', async () => {
   await press('Keep it');
   await restartApp(world);
   expect(screen.queryByText(OFFER)).toBeNull();
+});
+
+test('a phone that signed in while the socket was closed is named on the next start', async () => {
+  const world = await signInAfterAnotherPhone();
+  await press('Keep it');
+  world.socket.setBlocked(true);
+  await outside(() => world.service.addDevice({ model: 'Galaxy S25' }));
+  await restartApp(world);
+  expect(screen.getByText('Galaxy S25 can also approve logins')).toBeVisible();
 });
 
 test('revoking waits for the password when the service asks for it', async () => {

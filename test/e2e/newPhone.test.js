@@ -25,7 +25,7 @@ describeWithStack('a new phone', stack => {
   async function replacePhone(owner) {
     const phone = await stack.openPhone({ model: 'Phone B' });
     await enter(phone, owner, 'Sign in');
-    await phone.sees('Phone A can still approve logins');
+    await phone.sees('Phone A can also approve logins');
     await phone.tap('Review devices');
     await phone.tap('Revoke Phone A');
     await phone.tap('Revoke');

@@ -5,7 +5,14 @@ import { RADIUS } from '../../theme/metrics.js';
 import CountdownRing from '../CountdownRing.jsx';
 import Text from '../Text.jsx';
 
-/** What the admin compares with the terminal, and the time left to do it. */
+const DEFAULT_HINT = 'Check it in your terminal.';
+const HINTS_BY_SESSION_TYPE = {
+  sftp: 'sftp and scp hide it, so check the address and time.',
+  // Includes the connection guard, which cannot print to the client.
+  other: 'If your terminal shows none, check the address and time.',
+};
+
+/** Shows the request's reference and a countdown to its `expiresAt`. */
 export default function ReferencePanel({ request }) {
   const { colors } = useTheme();
   const spelling = [...request.reference].join(' ');
@@ -17,9 +24,7 @@ export default function ReferencePanel({ request }) {
           {request.reference}
         </Text>
         <Text variant="detail">
-          {request.sessionType === 'sftp'
-            ? 'sftp and scp hide it, so check the address and time.'
-            : 'Check it in your terminal.'}
+          {HINTS_BY_SESSION_TYPE[request.sessionType] ?? DEFAULT_HINT}
         </Text>
       </View>
       <CountdownRing

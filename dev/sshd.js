@@ -38,15 +38,18 @@ function confinement() {
   return terminals.includes('gid=') ? [] : AS_GROUP_TTY;
 }
 
-function startConfined(command) {
-  const wanted = confinement();
-  const allowed = spawnSync('env', [...wanted, 'true']).status === 0;
-  return startProgram([
-    ...DIES_WITH_US,
-    ...(allowed ? wanted : []),
-    ...command,
-  ]);
+function startConfined(command, options) {
+  const prefix = confinement();
+  const isSupported = spawnSync('env', [...prefix, 'true']).status === 0;
+  return startProgram(
+    [...DIES_WITH_US, ...(isSupported ? prefix : []), ...command],
+    options,
+  );
 }
+
+/** Runs a gate command in the same namespaces as sshd, which `sshd -T` requires. */
+export const startGateCommand = (program, gateDirectory, args, options) =>
+  startConfined([program, '--dir', gateDirectory, ...args], options);
 
 // sshd refuses port 0, so borrow a number from the kernel.
 async function freePort() {
@@ -102,7 +105,7 @@ export async function startDemoSshd({
   );
 
   const gate = (args, options) =>
-    startProgram([program, '--dir', gateDir, ...args], options);
+    startGateCommand(program, gateDir, args, options);
 
   async function enroll({ url, caFile, code }) {
     const args = ['enroll', url, '--ca-file', caFile];

@@ -1,5 +1,11 @@
-const withHost =
-  'Log in from another terminal:\n\n  ssh -F .dev/ssh_config demo';
+const HOST_INSTRUCTIONS = `\
+Log in from another terminal:
+
+  ssh -F .dev/ssh_config demo
+
+To move that server to an account of your own, tap Add server and run:
+
+  node dev/enrollDemoHost.js CODE`;
 
 const withoutHost = problem => `\
 There is no demo sshd. ${problem}
@@ -20,5 +26,5 @@ Sign in to the app with the test login, then with the code from the inbox:
   Password    ${demo.password}
   Keys        in .dev/demo.json, new at each start
 
-${hostProblem ? withoutHost(hostProblem) : withHost}
+${hostProblem ? withoutHost(hostProblem) : HOST_INSTRUCTIONS}
 `;

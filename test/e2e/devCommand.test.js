@@ -4,6 +4,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { after, afterEach, before, describe, test } from 'node:test';
 import { dropDatabase } from '../../dev/database.js';
 import { buildGate } from '../../dev/gateBuild.js';
+import { outputOf } from '../../dev/program.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startSsh } from '../support/ssh.js';
 import { makeCheckout } from './support/devCommand.js';
@@ -65,6 +66,20 @@ describe('npm run dev', { skip: needsHost }, () => {
     assert.equal((await run.pressCtrlC()).stderr, '');
     await assert.rejects(fetch(appUrl));
     assert.ok(existsSync(checkout.inDev()));
+  });
+
+  test('enrollDemoHost.js moves the demo host to the group of the given code', async () => {
+    const { demo, client } = await runDev();
+    const { group } = await client.post('/v1/groups', { name: 'Other' });
+    const { code } = await client.post(
+      `/v1/groups/${group.id}/enrollment-codes`,
+      { password: demo.password },
+    );
+    await outputOf(checkout.start(['node', 'dev/enrollDemoHost.js', code]));
+
+    const { servers } = await client.get('/v1/servers');
+    const server = servers.find(({ groupId }) => groupId === group.id);
+    assert.equal(server.guard, 'ok');
   });
 
   test('stops on SIGTERM, and mends what was changed when it runs again', async () => {

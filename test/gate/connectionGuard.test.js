@@ -12,6 +12,7 @@ const user = 'jump';
 const FAULTS = {
   'the service down': '',
   'a mistake in gate.conf': 'echo nonsense >>/etc/shellnod/gate.conf',
+  'a missing sshd.conf': 'rm /etc/shellnod/sshd.conf',
   'a group-writable settings folder': 'chmod g+w /etc/shellnod',
 };
 
@@ -51,6 +52,16 @@ describeGate('the connection guard', {}, it => {
 
     await rig.waitingRequests(0);
     assertHas(await rig.phone.request(id), { endReason: 'withdrawn' });
+  });
+
+  it('still asks when sshd.conf, which names its accounts, is missing', async rig => {
+    await addBastionAccount(rig);
+    await rig.sync();
+    await rig.host.sh('rm /etc/shellnod/sshd.conf');
+
+    const ssh = await rig.deny(rig.login({ user }));
+
+    assertHas(await ssh.exit, { code: 255, stdout: '' });
   });
 
   it('admits in a Disabled group with the service down', async rig => {

@@ -27,6 +27,14 @@ const DAMAGE_SCRIPTS = {
 const remountReadOnly = host =>
   host.sh('mount -o bind,ro "$1" "$1"', '/var/lib/shellnod');
 
+async function reachPendingLimit(rig) {
+  const identity = await rig.host.sh('cat /etc/shellnod/identity');
+  const gateClient = actAsGate(rig.service, parseLines(identity));
+  for (let index = 0; index < MAX_PENDING_PER_ADDRESS; index++) {
+    await gateClient.login({ address: '127.0.0.1' });
+  }
+}
+
 describeGate('an emergency key, with the service down,', {}, it => {
   for (const [damage, script] of Object.entries(DAMAGE_SCRIPTS)) {
     it(`admits once despite ${damage}`, async rig => {
@@ -58,6 +66,19 @@ describeGate('an emergency key, with the service down,', {}, it => {
     await fillStateDirectory(rig.host);
 
     await assertTakes(await rig.prompt(), key);
+  });
+
+  it('admits once when wrong responses have filled the ledger', async rig => {
+    const key = await rig.emergencyKey();
+    rig.network.cut();
+    await rig.host.sh(
+      `for uid in $(seq 512); do printf '%-127s\\n' "tries $uid 9999999999"; done >"$1"`,
+      '/var/lib/shellnod/ledger',
+    );
+
+    await assertTakes(await rig.prompt(), key);
+
+    await assertRejects(await rig.prompt(), key);
   });
 
   it('is rejected on a read-only disk, which cannot record it', async rig => {
@@ -94,16 +115,20 @@ describeGate('an emergency key, with the service up,', {}, it => {
 
   it('admits when its address has too many pending logins', async rig => {
     const key = await rig.emergencyKey();
-    const identity = await rig.host.sh('cat /etc/shellnod/identity');
-    const gateClient = actAsGate(rig.service, parseLines(identity));
-    for (let index = 0; index < MAX_PENDING_PER_ADDRESS; index++) {
-      await gateClient.login({ address: '127.0.0.1' });
-    }
+    await reachPendingLimit(rig);
 
     const prompt = await rig.prompt();
 
     await prompt.waitFor('too many logins are waiting');
     await assertTakes(prompt, key);
+  });
+});
+
+describeGate('a login beyond the limit of pending logins', {}, it => {
+  it('is refused without a terminal', async rig => {
+    await reachPendingLimit(rig);
+
+    await assertRefused(rig.login(), /too many logins are waiting/);
   });
 });
 

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
-import { assertRefused } from './support/outcomes.js';
+import { outputOf } from '../../dev/program.js';
+import { startSshd } from '../../dev/openssh.js';
+import { assertRefused, PROOF } from './support/outcomes.js';
 import {
   assertRestricted,
   assertUnrestricted,
@@ -65,6 +67,35 @@ describeGate("a key's command=", {}, it => {
     });
 
     await assertRestricted(rig, key);
+  });
+
+  it("holds in a file that a Match block names for the client's address", async rig => {
+    const key = await restrictKey(rig, ['KEY']);
+    await rig.host.write('/etc/ssh/local_keys', `${LIMIT} ${key.line}\n`);
+    await rig.host.write(
+      '/etc/ssh/local.conf',
+      'Match Address 127.0.0.1\nAuthorizedKeysFile /etc/ssh/local_keys\n',
+    );
+    await rig.host.configure({ settings: 'Include local.conf' });
+
+    await assertRestricted(rig, key);
+  });
+
+  it("holds in a file that sshd's command line names", async rig => {
+    const { host } = rig;
+    await host.write('/etc/ssh/local_keys', `${LIMIT} ${host.publicKey}\n`);
+    const flags = ['-p', '2200'];
+    await startSshd('/etc/ssh/sshd_config', sshd =>
+      host.start([
+        ...sshd,
+        ...flags,
+        '-oAuthorizedKeysFile=/etc/ssh/local_keys',
+      ]),
+    );
+
+    const output = await outputOf(await rig.approve(rig.login({ flags })));
+
+    assert.equal(output, `job for ${PROOF}\n`);
   });
 
   it('of internal-sftp allows sftp and nothing else', async rig => {

@@ -37,6 +37,16 @@ describeGate('an approved session, beside an unguarded one', {}, it => {
     assert.equal(stdout, '/var/tmp\n'.repeat(names.length));
   });
 
+  it('keeps SSH_USER_AUTH where sshd_config exposes it', async rig => {
+    await rig.host.configure({ settings: 'ExposeAuthInfo yes' });
+
+    const { stdout } = await rig.compareSsh({
+      command: 'cat "$SSH_USER_AUTH"',
+    });
+
+    assert.match(stdout, /^publickey ssh-ed25519 /);
+  });
+
   it('has the same terminal modes after the prompt', async rig => {
     const options = { command: 'stty -g', terminal: true };
     const plain = await rig.host.ssh({ ...options, target: 'plain' }).exit;

@@ -93,14 +93,15 @@ describeGate('an unattended key', { tools: ['rrsync', 'curl'] }, it => {
     await assertRunsJobUnasked(rig);
   });
 
-  it('opens no tunnel through the connection guard', async rig => {
-    await listKey(rig, `command="${JOB}"`);
-    await guardConnections(rig, user);
-    rig.network.cut();
+  for (const options of ['no-pty', 'restrict,port-forwarding']) {
+    it(`with ${options} opens no tunnel through the connection guard`, async rig => {
+      await listKey(rig, `${options},command="${JOB}"`);
+      await guardConnections(rig, user);
+      rig.network.cut();
 
-    assert.deepEqual(
-      await openWays(await prepareTunnels(rig.host), { user }),
-      [],
-    );
-  });
+      const tunnels = await prepareTunnels(rig.host);
+
+      assert.deepEqual(await openWays(tunnels, { user }), []);
+    });
+  }
 });

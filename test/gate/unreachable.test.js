@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { CTRL_C } from '../support/ssh.js';
 import { APPROVAL, backdateLastSync, OUTAGES } from './support/outages.js';
 import {
   assertAdmitted,
@@ -31,7 +32,8 @@ describeGate('an outage', {}, it => {
     });
   }
 
-  it('is not what the gate makes of the intact approval', async rig => {
+  // The control for the damaged approvals in OUTAGES.
+  it('is not reported for a well-formed approval', async rig => {
     await rig.network.impersonate(() => ({ body: APPROVAL }));
 
     await assertAdmitted(rig.login());
@@ -55,6 +57,19 @@ describeGate('an outage', {}, it => {
 
     const [login] = await rig.phone.logs();
     assertHas(login, { status: 'expired', endReason: 'unreachable' });
+  });
+
+  it('has a withdrawn login logged afterwards', async rig => {
+    rig.network.cut();
+    const prompt = await rig.prompt();
+    prompt.type(CTRL_C);
+    await assertRefused(prompt, /withdrawn/);
+
+    await rig.network.connect();
+    await rig.sync();
+
+    const [login] = await rig.phone.logs();
+    assertHas(login, { status: 'expired', endReason: 'withdrawn' });
   });
 
   it('makes Permissive act as Strict', async rig => {

@@ -45,6 +45,15 @@ export const OUTAGES = {
     start: replyWith({ body: formatReply('result=ok', 'status=Approved') }),
     cause: /an answer that the gate cannot use/,
   },
+  'an approval with a malformed state': {
+    start: replyWith({
+      body: APPROVAL.replace(
+        'end=',
+        'revision=1\nmode=disabled\ndevice=x\nend=',
+      ),
+    }),
+    cause: /secret is malformed/,
+  },
   'an error that also says approved': {
     start: replyWith({
       body: formatReply('result=error', 'status=approved', 'message=Too busy.'),

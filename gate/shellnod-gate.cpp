@@ -2989,7 +2989,7 @@ struct Outcome {
     return text::isOneOf(status, {"approved", "autoApproved", "loggedOnly", "released"});
   }
 
-  string refusal() const {
+  string getRefusalMessage() const {
     if (status == "denied") return "this login was denied";
     if (reason == "withdrawn") return "this login was withdrawn";
     if (reason == "tooMany") return "too many logins are waiting from this address";
@@ -3095,7 +3095,8 @@ class Attempt {
 
   // No phone will be asked, but others at the same address must not keep the admin from a code.
   void crowdOut(const Outcome &verdict) {
-    if (!crowdedOut_ && mayTakeCode()) prompt_.tell(verdict.refusal() + ", so only a code works");
+    if (!crowdedOut_ && mayTakeCode())
+      prompt_.tell(verdict.getRefusalMessage() + ", so only a code works");
     crowdedOut_ = true;
     nextCall_ = INT64_MAX;
   }
@@ -3697,7 +3698,7 @@ int test(const Context &context) {
   const client::Watch client(nullopt);
   const attempt::Outcome outcome = attempt::Attempt(context.folders, service, client, login).run();
   if (service.released()) throw Refusal("enroll it again to guard it");
-  if (!outcome.admits()) throw Refusal(outcome.refusal());
+  if (!outcome.admits()) throw Refusal(outcome.getRefusalMessage());
   print("Approved. This server, the service and your phone work together.");
   return 0;
 }
@@ -3887,7 +3888,7 @@ class Entrance {
         throw Refusal("this connection was admitted for an unattended key only");
       }
     }
-    if (client_.isGone()) throw Refusal(attempt::expired("withdrawn").refusal());
+    if (client_.isGone()) throw Refusal(attempt::expired("withdrawn").getRefusalMessage());
     return *record;
   }
 
@@ -3921,7 +3922,7 @@ class Entrance {
       if (auto record = grant_.use()) return record;
       if (const auto refusal = grant_.refusalSince(arrived)) throw Refusal(*refusal);
       if (ourTurn) return nullopt;
-      if (client_.isGone(20)) throw Refusal(attempt::expired("withdrawn").refusal());
+      if (client_.isGone(20)) throw Refusal(attempt::expired("withdrawn").getRefusalMessage());
     }
   }
 
@@ -3957,8 +3958,8 @@ class Entrance {
   void decide(Service &service, const attempt::Login &login, Fields &record) {
     const attempt::Outcome outcome = attempt::Attempt(folders_, service, client_, login).run();
     if (!outcome.admits()) {
-      if (outcome.reason != "withdrawn") grant_.write({{"refused", outcome.refusal()}});
-      throw Refusal(outcome.refusal());
+      if (outcome.reason != "withdrawn") grant_.write({{"refused", outcome.getRefusalMessage()}});
+      throw Refusal(outcome.getRefusalMessage());
     }
     const string unasked = login.kind == attempt::Kind::kUnattended ? "unattended" : "disabled";
     record.add("admitted_by", outcome.status == "loggedOnly" ? unasked : outcome.approver);

@@ -9,15 +9,10 @@ import { text } from 'node:stream/consumers';
  * Returns `call(method, path, {token, body, from, headers})`, which resolves to
  * `{status, headers, body}`. A body that is not text travels as JSON.
  */
-export function createCaller({ url, caFile, agentOptions }) {
+export function createCaller({ url, caFile }) {
   const transport = url.startsWith('https:') ? https : http;
   const ca = caFile && readFileSync(caFile);
-  const agent = new transport.Agent({
-    keepAlive: true,
-    timeout: 30_000,
-    ca,
-    ...agentOptions,
-  });
+  const agent = new transport.Agent({ keepAlive: true, timeout: 30_000, ca });
 
   async function call(method, path, { token, body, from, headers } = {}) {
     const isJson = typeof body === 'object';

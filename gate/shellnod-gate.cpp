@@ -1103,6 +1103,8 @@ void serve(int channel, const Settings &settings, const string &secret, uid_t lo
     sys::closeAllBut({channel, STDERR_FILENO});
     // The resolver's default of 5 s would never get as far as the second name server.
     setenv("RES_OPTIONS", "timeout:1", 1);
+    // Skips registering the legacy cipher names. TLS fetches its ciphers from the provider.
+    OPENSSL_init_ssl(OPENSSL_INIT_NO_ADD_ALL_CIPHERS, nullptr);
     https::Client client(settings, secret);
     dropRights(loggingIn);
     prctl(PR_SET_PDEATHSIG, SIGKILL);
@@ -1442,6 +1444,10 @@ bool dependsOnOrigin(const Directive &directive) {
                           text::split(text::lower(directive.match), " \t="));
 }
 
+bool dependsOnGroups(const Directive &directive) {
+  return text::contains(text::lower(directive.match), "group");
+}
+
 // What is needed to ask sshd about one connection.
 struct Question {
   string configFile;
@@ -1507,36 +1513,43 @@ string answerFile(const Folders &folders, const string &userName) {
   return folders.sshdAnswers() + text::hex(userName);
 }
 
-// The settings that sshd applies to this user. `sshd -T` takes as long as the rest of a login, so
-// its answer is kept until anything that it depends on changes.
-Fields settingsFor(const User &user, const Question &question, const Folders &folders) {
+// Returns the settings that sshd applies to `user`. `sshd -T` takes as long as the rest of a login,
+// so its output is cached until one of its inputs changes.
+Fields querySettings(const User &user, const Question &question, const Folders &folders) {
   const vector<Directive> all = directives(question.configFile);
   const List arguments =
       argumentsFor(question, user, std::any_of(all.begin(), all.end(), dependsOnOrigin));
   string inputs = text::join(arguments, " ");
-  for (const gid_t group : users::groupsOf(user)) inputs += " " + to_string(group);
+  // The group lookup goes through NSS, which may query a directory server.
+  if (std::any_of(all.begin(), all.end(), dependsOnGroups)) {
+    for (const gid_t group : users::groupsOf(user)) inputs += " " + to_string(group);
+  }
   for (const Directive &each : all)
     inputs += "\n" + each.file + " " + each.keyword + " " + each.value;
-  const string stamp = text::hex(crypto::sha256(inputs));
+  // Not hashed: SHA-256 would initialize OpenSSL in this process too, raising peak memory.
+  const string cacheKey = text::hex(inputs);
 
-  const auto kept = fields::load(answerFile(folders, user.name));
-  if (kept && (*kept)["stamp"] == stamp) return *kept;
-  Fields answer = run(arguments);
-  answer.add("stamp", stamp);
+  const auto cached = fields::load(answerFile(folders, user.name));
+  if (cached && (*cached)["cache_key"] == cacheKey) return *cached;
+  // `sshd -T` fails without this directory, which systemd creates only while sshd is running. With
+  // socket activation, that is not before the first connection.
+  if (folders.installed) mkdir("/run/sshd", 0755);
+  Fields config = run(arguments);
+  config.add("cache_key", cacheKey);
   for (const Directive &each : all) {
-    // sshd's own answer is always yes, because of the gate's rules.
+    // `sshd -T` always prints yes for this keyword, because the gate's sshd.conf sets it.
     if (each.keyword != "exposeauthinfo" || each.file == folders.rules()) continue;
-    answer.add("exposeauthinfo_unguarded", text::lower(each.value));
+    config.add("exposeauthinfo_unguarded", text::lower(each.value));
   }
-  succeeds([&] { fields::store(answerFile(folders, user.name), answer); });
-  return answer;
+  succeeds([&] { fields::store(answerFile(folders, user.name), config); });
+  return config;
 }
 
 // A mistake in sshd_config does not stop the sshd that is running, so it must not stop the admin
 // who comes to mend it. The last good answer describes that sshd.
 Fields settingsInEffect(const User &user, const Question &question, const Folders &folders) {
   try {
-    return settingsFor(user, question, folders);
+    return querySettings(user, question, folders);
   } catch (const Refusal &) {
     if (const auto kept = fields::load(answerFile(folders, user.name))) return *kept;
     throw;
@@ -3411,7 +3424,7 @@ class Audit {
   }
 
   Fields configOf(const User &user) const {
-    return sshd::settingsFor(user, {settings_.sshdConfig, {}, nullopt}, folders_);
+    return sshd::querySettings(user, {settings_.sshdConfig, {}, nullopt}, folders_);
   }
 
   void checkInstallation() {
@@ -3713,13 +3726,13 @@ void requireGuardable(const Context &context, const List &names, const std::set<
     if (text::printable(name).find_first_of(" ,*?!\"'\\#=") != string::npos) {
       throw Refusal("sshd's Match cannot safely name the account " + name);
     }
-    if (!folders.installed || !pam::runsGate(sshd::settingsFor(*user, question, folders))) {
+    if (!folders.installed || !pam::runsGate(sshd::querySettings(*user, question, folders))) {
       throw Refusal("PAM does not run the gate yet. First " + pam::howToAdd());
     }
   }
   for (const User &user : accounts::all(folders, context.caller.user())) {
     if (named.count(user.name) != 0 || !accounts::hasWorkingShell(user)) continue;
-    if (accounts::takesCodes(user, sshd::settingsFor(user, question, folders), folders)) return;
+    if (accounts::takesCodes(user, sshd::querySettings(user, question, folders), folders)) return;
   }
   throw Refusal(
       "that is the last account at which an offline code or an emergency key can be typed. Keep "

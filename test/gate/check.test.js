@@ -73,6 +73,25 @@ describeGate('check', { tools }, it => {
     assert.match(report, /admin: guarded\n[^]*root: guarded\n[^]*No gaps/);
   });
 
+  it('finds no gap while /run/sshd is missing, as under socket activation', async rig => {
+    await rig.host.sh('rmdir /run/sshd; rm /var/lib/shellnod/sshd/*');
+
+    assert.match(await outputOf(rig.verb('check')), /No gaps/);
+  });
+
+  it('notices that a user has joined the group of a Match block', async rig => {
+    await rig.host.sh('groupadd tunnels');
+    await rig.host.configure(
+      after('Match Group tunnels\n  DisableForwarding no'),
+    );
+    await rig.verb('check').exit;
+    await rig.host.sh('usermod -aG tunnels admin');
+
+    const { stdout } = await rig.verb('check').exit;
+
+    assert.match(stdout, /admin gets `DisableForwarding no`/);
+  });
+
   for (const [gap, [{ script = '', ...config }, finding]] of Object.entries(
     GAPS,
   )) {

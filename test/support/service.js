@@ -15,7 +15,6 @@ export async function startService(options = {}) {
   const { tls = true, clock = createClock(), env } = options;
   const surroundings = await makeSurroundings({ tls });
   const settings = readSettings({ ...surroundings.env, ...env });
-  await migrate(settings.databaseUrl);
   const pool = createPool(settings.databaseUrl);
   const logLines = [];
   const logger = { stream: { write: line => logLines.push(line) } };
@@ -37,7 +36,14 @@ export async function startService(options = {}) {
     ({ port } = app.server.address());
   }
 
-  await start();
+  try {
+    await migrate(settings.databaseUrl);
+    await start();
+  } catch (error) {
+    // An open SMTP server would keep the failed test process alive.
+    await surroundings.close();
+    throw error;
+  }
   const url = `${tls ? 'https' : 'http'}://127.0.0.1:${port}`;
   const client = createClient({ ...surroundings, url });
 

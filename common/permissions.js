@@ -1,7 +1,7 @@
 /** What each role may do in a group. Every active role approves and reads logs. */
 import { MODES } from './vocabulary.js';
 
-export const ALLOWED_ROLES = {
+const ALLOWED_ROLES = {
   setPolicy: ['owner', 'manager'],
   rename: ['owner'],
   manageServers: ['owner'],

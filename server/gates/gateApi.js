@@ -1,5 +1,5 @@
 import { transact } from '../database/transact.js';
-import { refusalFor } from '../http/errorHandler.js';
+import { convertToRefusal } from '../http/errorHandler.js';
 import { BUDGETS, MAX_GATE_BODY_BYTES } from '../limits.js';
 import { enrollServer } from '../servers/enrollment.js';
 import { chargeIfWrong } from '../throttles/budgets.js';
@@ -10,7 +10,11 @@ import { ENROLL } from './schemas.js';
 
 // A fault of the service is no answer at all, so that the gate tries again.
 function answerWithLines(error, request, reply) {
-  const { status, message } = refusalFor(error, request);
+  const { status, message } = convertToRefusal(
+    error,
+    request.log,
+    request.routeOptions.url,
+  );
   reply.code(status === 503 ? 503 : 200).send({ result: 'error', message });
 }
 

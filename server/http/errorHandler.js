@@ -12,8 +12,8 @@ function fromValidation({ validation: [first], validationContext }) {
   return new Refusal('invalid', message, { field });
 }
 
-/** What to tell the caller about any error. Logs the unexpected ones. */
-export function refusalFor(error, request) {
+/** Returns the Refusal to send for `error`. Logs unexpected ones under `route`. */
+export function convertToRefusal(error, log, route) {
   if (error instanceof Refusal) {
     return error;
   }
@@ -26,7 +26,7 @@ export function refusalFor(error, request) {
   if (error.statusCode < 500) {
     return new Refusal('invalid', 'The request is malformed.');
   }
-  logFailure(request.log, request.routeOptions.url, error);
+  logFailure(log, route, error);
   return new Refusal(
     'unavailable',
     'The service cannot answer right now. Try again in a moment.',
@@ -34,7 +34,11 @@ export function refusalFor(error, request) {
 }
 
 export function answerWithJson(error, request, reply) {
-  const { status, code, message, details } = refusalFor(error, request);
+  const { status, code, message, details } = convertToRefusal(
+    error,
+    request.log,
+    request.routeOptions.url,
+  );
   const { retryAfter, ...more } = details;
   if (retryAfter) {
     reply.header('retry-after', retryAfter);

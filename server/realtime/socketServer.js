@@ -1,10 +1,9 @@
 import { WebSocketServer } from 'ws';
-import { Refusal } from '../http/refusals.js';
+import { convertToRefusal } from '../http/errorHandler.js';
 import {
   MAX_SOCKET_MESSAGE_BYTES,
   MAX_SOCKET_MESSAGES_PER_BEAT,
 } from '../limits.js';
-import { logFailure } from '../logFailure.js';
 import { isOlderThan, MINUTE } from '../time.js';
 import { CLOSE, sendText } from './phones.js';
 
@@ -92,13 +91,8 @@ class Conversation {
 }
 
 function closeWithError(log, socket, error) {
-  if (error instanceof Refusal) {
-    const closeCode = error.status === 401 ? CLOSE.signedOut : CLOSE.tryLater;
-    socket.close(closeCode, error.code);
-  } else {
-    logFailure(log, SOCKET_PATH, error);
-    socket.close(CLOSE.tryLater, 'unavailable');
-  }
+  const { status, code } = convertToRefusal(error, log, SOCKET_PATH);
+  socket.close(status === 401 ? CLOSE.signedOut : CLOSE.tryLater, code);
 }
 
 function handleConnection(context, socket) {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 
+export { assertHas } from '../../support/assertHas.js';
+
 /** A command whose output shows that it ran, and cannot be its own echo. */
 export const PROOF = 'echo ADMIT""TED';
 
@@ -32,12 +34,6 @@ export async function answerTo(prompt, typed) {
 
 export async function assertRejects(prompt, code, reason = /is wrong/) {
   assert.match(await answerTo(prompt, code), reason);
-}
-
-/** Asserts only the fields that `expected` has. */
-export function assertHas(actual, expected) {
-  const picked = Object.keys(expected).map(key => [key, actual?.[key]]);
-  assert.deepEqual(Object.fromEntries(picked), expected);
 }
 
 /** What a client saw, apart from the gate's own words and what preceded them. */

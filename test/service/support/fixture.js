@@ -6,6 +6,7 @@ import { runProgram } from '../../../dev/program.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { startService } from '../../support/service.js';
 
+export { assertHas } from '../../support/assertHas.js';
 export { DEVICE, freshEmail, PASSWORD } from '../../support/service/client.js';
 export {
   callAsGate,
@@ -16,12 +17,6 @@ export { bodyOf, refused } from '../../support/service/http.js';
 export { waitUntil };
 
 export const OTHER_ADDRESS = '198.51.100.9';
-
-/** Asserts those properties of `actual` that `expected` names. */
-export function assertHas(actual, expected) {
-  const named = Object.keys(expected).map(key => [key, actual[key]]);
-  assert.deepEqual(Object.fromEntries(named), expected);
-}
 
 export const times = (count, make) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));
